@@ -1,0 +1,5 @@
+export type HapticEffect = 'light' | 'selection' | 'success' | 'error';
+
+export interface Haptics {
+  playEffect: (effect: HapticEffect) => void;
+}
