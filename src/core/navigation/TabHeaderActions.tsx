@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useUnreadNotificationCount } from '../../features/notifications/hooks/useUnreadNotificationCount';
+import { IconButton } from '../../shared/components/IconButton';
+
+export function TabHeaderActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unreadCount = useUnreadNotificationCount();
+
+  return (
+    <>
+      <IconButton
+        icon="search-outline"
+        label={t('header.search')}
+        onPress={() => navigation.navigate('Search')}
+      />
+      <IconButton
+        icon="dice-outline"
+        label={t('header.games')}
+        onPress={() => navigation.navigate('GamesLobby')}
+      />
+      <IconButton
+        icon="notifications-outline"
+        label={t('header.notifications')}
+        badgeCount={unreadCount}
+        onPress={() => navigation.navigate('Notifications')}
+      />
+    </>
+  );
+}

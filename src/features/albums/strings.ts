@@ -1,0 +1,3 @@
+export const albumsStrings = {
+  title: 'Albums',
+} as const;

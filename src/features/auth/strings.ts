@@ -1,0 +1,3 @@
+export const authStrings = {
+  title: 'Auth',
+} as const;

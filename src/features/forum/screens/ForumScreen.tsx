@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../shared/components/layout/Screen';
+import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
+import { TabHeader } from '../../../shared/components/layout/TabHeader';
+import { EmptyState } from '../../../shared/components/states/EmptyState';
+
+export function ForumScreen() {
+  const { t } = useTranslation('forum');
+  return (
+    <Screen header={<TabHeader title={t('title')} />}>
+      <ScrollContent>
+        <EmptyState
+          icon="newspaper-outline"
+          title={t('empty.title')}
+          message={t('empty.message')}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

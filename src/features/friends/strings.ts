@@ -1,0 +1,3 @@
+export const friendsStrings = {
+  title: 'Friends',
+} as const;

@@ -1,0 +1,3 @@
+export const gamesStrings = {
+  title: 'Games',
+} as const;

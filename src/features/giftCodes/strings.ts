@@ -1,0 +1,3 @@
+export const giftCodesStrings = {
+  title: 'GiftCodes',
+} as const;

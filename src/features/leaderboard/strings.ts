@@ -1,0 +1,3 @@
+export const leaderboardStrings = {
+  title: 'Leaderboard',
+} as const;

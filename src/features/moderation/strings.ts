@@ -1,0 +1,3 @@
+export const moderationStrings = {
+  title: 'Moderation',
+} as const;

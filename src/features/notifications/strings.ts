@@ -1,0 +1,3 @@
+export const notificationsStrings = {
+  title: 'Notifications',
+} as const;

@@ -1,0 +1,3 @@
+export const ranksStrings = {
+  title: 'Ranks',
+} as const;

@@ -1,0 +1,4 @@
+/** Reports whether the user is in a room, which is when `MinimizedRoom` is shown. */
+export function useHasActiveRoom(): boolean {
+  return false;
+}

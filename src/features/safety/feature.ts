@@ -1,0 +1,14 @@
+import { UnavailableScreen } from '../../shared/components/states/UnavailableState';
+import type { Feature } from '../../shared/navigation/types';
+
+export interface SafetyParamList {
+  BlockedUsers: undefined;
+  DeleteAccount: { phone: string };
+}
+
+export const safetyFeature: Feature<SafetyParamList> = {
+  routes: {
+    BlockedUsers: { component: UnavailableScreen },
+    DeleteAccount: { component: UnavailableScreen, access: 'always' },
+  },
+};

@@ -1,0 +1,3 @@
+export const safetyStrings = {
+  title: 'Safety',
+} as const;

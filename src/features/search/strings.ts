@@ -1,0 +1,3 @@
+export const searchStrings = {
+  title: 'Search',
+} as const;
