@@ -1,0 +1,83 @@
+package sfutest
+
+import (
+	"slices"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/pion/rtp"
+	"github.com/stretchr/testify/require"
+)
+
+const (
+	waitTimeout  = 30 * time.Second
+	sendInterval = 20 * time.Millisecond
+)
+
+// Recorder is a listener that keeps the packets that it receives.
+type Recorder struct {
+	*Connection
+
+	mutex   sync.Mutex
+	packets []*rtp.Packet
+}
+
+// StartRecorder connects a listener that closes with the test.
+func StartRecorder(t testing.TB, signal Signaller, transport Transport) *Recorder {
+	t.Helper()
+	recorder := &Recorder{}
+	var err error
+	recorder.Connection, err = ConnectListener(signal, transport, func(packet *rtp.Packet) {
+		recorder.mutex.Lock()
+		defer recorder.mutex.Unlock()
+		recorder.packets = append(recorder.packets, packet)
+	})
+	require.NoError(t, err)
+	t.Cleanup(recorder.Close)
+	return recorder
+}
+
+// StartPublisher connects a publisher over UDP that closes with the test.
+func StartPublisher(t testing.TB, signal Signaller) *Publisher {
+	t.Helper()
+	publisher, err := ConnectPublisher(signal, Transport{})
+	require.NoError(t, err)
+	t.Cleanup(publisher.Close)
+	return publisher
+}
+
+// ListPackets returns the received packets of all tracks, in order of arrival.
+func (r *Recorder) ListPackets() []*rtp.Packet {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	return slices.Clone(r.packets)
+}
+
+// HasPayload reports whether a packet with this payload has arrived.
+func (r *Recorder) HasPayload(payload string) bool {
+	return slices.ContainsFunc(r.ListPackets(), func(packet *rtp.Packet) bool { return string(packet.Payload) == payload })
+}
+
+// WaitForPayload blocks until a packet with this payload has arrived.
+func (r *Recorder) WaitForPayload(t testing.TB, payload string) {
+	t.Helper()
+	require.Eventually(t, func() bool { return r.HasPayload(payload) }, waitTimeout, sendInterval,
+		"payload %q did not arrive", payload)
+}
+
+// SendUntilReceived repeats payload as speech until it has arrived at every recorder.
+func (p *Publisher) SendUntilReceived(t testing.TB, payload string, recorders ...*Recorder) {
+	t.Helper()
+	for _, recorder := range recorders {
+		require.Eventually(t, func() bool {
+			return recorder.HasPayload(payload) || (p.SendVoice([]byte(payload)) == nil && recorder.HasPayload(payload))
+		}, waitTimeout, sendInterval, "payload %q did not arrive", payload)
+	}
+}
+
+// WaitUntilClosed blocks until the relay has closed the connection.
+func (c *Connection) WaitUntilClosed(t testing.TB) {
+	t.Helper()
+	require.Eventually(t, c.IsClosed, waitTimeout, sendInterval, "the connection is still open")
+}
