@@ -19,11 +19,15 @@ import { safetyStrings } from '../features/safety/strings';
 import { searchStrings } from '../features/search/strings';
 import { settingsStrings } from '../features/settings/strings';
 import { errorStrings } from '../shared/api/strings';
+import { mediaStrings } from '../shared/media/strings';
+import { offlineStrings } from '../shared/offline/strings';
 import { commonStrings } from '../shared/strings';
 
 const namespaces = {
   api: errorStrings,
   common: commonStrings,
+  media: mediaStrings,
+  offline: offlineStrings,
   albums: albumsStrings,
   auth: authStrings,
   feed: feedStrings,

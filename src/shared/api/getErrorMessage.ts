@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import i18next from 'i18next';
+import i18next, { type FlatNamespace } from 'i18next';
 import { ApiError } from './apiError';
 
 /**
@@ -15,7 +15,7 @@ export function getErrorMessage(error: unknown): string {
     return i18next.t('api:offline');
   }
   return i18next.t(`errors.${error.code}`, {
-    ns: Object.keys(i18next.getDataByLanguage('en') ?? {}),
+    ns: Object.keys(i18next.getDataByLanguage('en') ?? {}) as FlatNamespace[],
     replace: error.details,
     defaultValue,
   });

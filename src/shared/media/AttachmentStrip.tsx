@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Pressable, ScrollView, View } from 'react-native';
+import { Icon } from '../components/Icon';
+import { PressableScale } from '../components/PressableScale';
+import { Text } from '../components/Text';
+import { colors } from '../theme/tokens';
+import { deleteLocalPhotos, type LocalPhoto, type Photo } from './photo';
+import { PhotoImage } from './PhotoImage';
+import { pickPhotos } from './pickPhotos';
+
+interface AttachmentStripProps<Item extends Photo> {
+  /** Local photos, and when editing also the images that are attached already. */
+  photos: readonly Item[];
+  maxCount: number;
+  onChange: (photos: (Item | LocalPhoto)[]) => void;
+}
+
+const tileClassName = 'h-[88px] w-[88px] overflow-hidden rounded-card bg-cardBackground';
+
+/** The photos of a composer, each with a remove button, and a tile that adds more. */
+export function AttachmentStrip<Item extends Photo>({
+  photos,
+  maxCount,
+  onChange,
+}: AttachmentStripProps<Item>) {
+  const { t } = useTranslation('media');
+  const [isPicking, setIsPicking] = useState(false);
+
+  async function addPhotos() {
+    setIsPicking(true);
+    const pickedPhotos = await pickPhotos(maxCount - photos.length);
+    setIsPicking(false);
+    onChange([...photos, ...pickedPhotos]);
+  }
+
+  function removePhoto(photo: Item) {
+    onChange(photos.filter(({ id }) => id !== photo.id));
+    deleteLocalPhotos([photo]);
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0 }}
+      contentContainerStyle={{ gap: 8 }}
+    >
+      {photos.length < maxCount && (
+        <PressableScale
+          aria-label={t('addPhotos')}
+          disabled={isPicking}
+          onPress={() => void addPhotos()}
+          className={`${tileClassName} items-center justify-center gap-1`}
+        >
+          {isPicking ? (
+            <ActivityIndicator color={colors.primary} />
+          ) : (
+            <Icon name="images-outline" size={26} color="primary" />
+          )}
+          <Text variant="caption">
+            {photos.length === 0
+              ? t('addPhotos')
+              : t('attachedCount', { count: photos.length, maxCount })}
+          </Text>
+        </PressableScale>
+      )}
+      {photos.map((photo, index) => (
+        <View key={photo.id} className={tileClassName}>
+          <PhotoImage photo={photo} />
+          <Pressable
+            role="button"
+            aria-label={t('removePhoto', { number: index + 1 })}
+            disabled={isPicking}
+            onPress={() => removePhoto(photo)}
+            className="h-11 w-11 items-end self-end p-1.5 active:opacity-70"
+          >
+            <View className="h-6 w-6 items-center justify-center rounded-full bg-backdrop">
+              <Icon name="close" size={16} />
+            </View>
+          </Pressable>
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
