@@ -19,6 +19,7 @@ import { safetyFeature, type SafetyParamList } from '../features/safety/feature'
 import { searchFeature, type SearchParamList } from '../features/search/feature';
 import { settingsFeature, type SettingsParamList } from '../features/settings/feature';
 import type { SharedParamList } from '../shared/navigation/types';
+import { registerWriteTypes } from '../shared/offline/writeType';
 
 type AppParamList = SharedParamList &
   AlbumsParamList &
@@ -69,6 +70,7 @@ export const features = [
 
 /** Starts every feature. Returns the function that ends their subscriptions. */
 export function startFeatures(): () => void {
+  registerWriteTypes(...features.flatMap((feature) => feature.writeTypes ?? []));
   const subscriptions = features.flatMap((feature) => feature.start?.() ?? []);
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

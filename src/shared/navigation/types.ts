@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { FunctionComponent } from 'react';
 import type { Unsubscribe } from '../../platform/subscription';
+import type { WriteType } from '../offline/writeType';
 
 export type TabName = 'Feed' | 'Forum' | 'Rooms' | 'Messages' | 'Profile';
 export type TabParamList = Record<TabName, undefined>;
@@ -40,6 +41,8 @@ export interface Feature<ParamList> {
       component: FunctionComponent<ScreenProps<Name>>;
     };
   };
+  /** The feature's kinds of queued writes. */
+  writeTypes?: WriteType[];
   /** Runs when the app mounts, signed in or not. Returns the subscriptions that it made. */
   start?: () => Unsubscribe[];
 }

@@ -23,7 +23,6 @@ export function ScrollContent({
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
-      tabIndex={0}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom }}
