@@ -57,6 +57,16 @@ export default defineConfig(
         },
         {
           selector:
+            'ImportDeclaration[source.value="react-native"] > ImportSpecifier[local.name="Text"]',
+          message: 'Use the shared Text component, which sets the font and the color.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(FlashList|PagedList|QueryList|Svg|BottomSheet.*|Keyboard.*View)$/] > JSXAttribute[name.name="className"]',
+          message: 'On a phone, className works only on core components. Use style.',
+        },
+        {
+          selector:
             'JSXOpeningElement[name.type="JSXMemberExpression"] > JSXAttribute[name.name="className"]',
           message: 'On a phone, className works only on core components. Use style.',
         },

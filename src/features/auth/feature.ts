@@ -1,16 +1,26 @@
-import { UnavailableScreen } from '../../shared/components/states/UnavailableState';
 import type { Feature } from '../../shared/navigation/types';
+import { CommunityRulesScreen } from './screens/CommunityRulesScreen';
+import { ProfileSetupScreen } from './screens/ProfileSetupScreen';
+import { SignInScreen } from './screens/SignInScreen';
+import { SuspensionScreen } from './screens/SuspensionScreen';
+import { VerifyCodeScreen } from './screens/VerifyCodeScreen';
+import type { CodeRequest } from './services/authService';
 
 export interface AuthParamList {
-  CommunityRules: undefined;
   SignIn: undefined;
+  VerifyCode: CodeRequest;
+  /** A suspension without `suspendedUntil` is permanent. */
+  Suspension: { phone: string; suspendedUntil?: string };
   ProfileSetup: undefined;
+  CommunityRules: undefined;
 }
 
 export const authFeature: Feature<AuthParamList> = {
   routes: {
-    CommunityRules: { component: UnavailableScreen, path: 'rules', access: 'always' },
-    SignIn: { component: UnavailableScreen, access: 'signedOut' },
-    ProfileSetup: { component: UnavailableScreen, access: 'profileSetup' },
+    SignIn: { component: SignInScreen, access: 'signedOut' },
+    VerifyCode: { component: VerifyCodeScreen, access: 'signedOut' },
+    Suspension: { component: SuspensionScreen, access: 'signedOut' },
+    ProfileSetup: { component: ProfileSetupScreen, access: 'profileSetup' },
+    CommunityRules: { component: CommunityRulesScreen, path: 'rules', access: 'always' },
   },
 };

@@ -14,6 +14,8 @@ export interface TextFieldProps extends InputProps {
   isLabelHidden?: boolean;
   value: string;
   error?: string;
+  /** Marks the field without a message, if its error is shown elsewhere. */
+  isInvalid?: boolean;
   hint?: string;
   /** Shows a counter of code points. Longer text is never cut; the form refuses it. */
   maxLength?: number;
@@ -28,6 +30,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   error,
+  isInvalid = Boolean(error),
   hint,
   maxLength,
   minHeight = 120,
@@ -60,7 +63,7 @@ export function TextField({
         className={clsx(
           'flex-row items-center gap-2 rounded-card border-[1.5px] px-3.5',
           isInSheet ? 'bg-backgroundInset' : 'bg-cardBackground',
-          error ? 'border-destructive' : validBorder,
+          isInvalid ? 'border-destructive' : validBorder,
         )}
       >
         {leading}
