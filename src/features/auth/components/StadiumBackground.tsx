@@ -9,7 +9,7 @@ const fadeColors = [colors.background, colors.background, colors.background] as 
 /** Fills its parent's height with the left part of the stadium, fading out towards the bottom. */
 export function StadiumBackground() {
   return (
-    <View aria-hidden className="absolute inset-x-0 -bottom-28 top-0 overflow-hidden">
+    <View aria-hidden className="absolute inset-x-0 -bottom-[24%] top-0 overflow-hidden">
       <View className="h-full min-w-full self-start" style={{ aspectRatio: imageAspectRatio }}>
         <Image source={stadiumImage} style={{ width: '100%', height: '100%' }} />
       </View>

@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { SheetContext } from './sheetContext';
 import {
   closeSheet,
@@ -16,6 +16,12 @@ function HostedSheet({ entry: { id, element, isClosing } }: { entry: SheetEntry 
     if (isClosing) {
       const timer = setTimeout(() => removeSheet(id), sheetAnimationMs);
       return () => clearTimeout(timer);
+    }
+  }, [id, isClosing]);
+
+  useEffect(() => {
+    if (isClosing || Platform.OS !== 'android') {
+      return;
     }
     // The newest listener runs first, so Android's Back closes the top sheet before it navigates.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
