@@ -859,9 +859,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: 'min=1,max=64'
         purpose:
-          allOf: [{$ref: '#/components/schemas/CodePurpose'}]
-          x-oapi-codegen-extra-tags:
-            validate: 'omitnil,enum'
+          $ref: '#/components/schemas/CodePurpose'
         requestId:
           $ref: '#/components/schemas/ID'
     CodeDelivery:
@@ -895,9 +893,7 @@ components:
           x-oapi-codegen-extra-tags:
             validate: 'min=1,max=32'
         purpose:
-          allOf: [{$ref: '#/components/schemas/CodePurpose'}]
-          x-oapi-codegen-extra-tags:
-            validate: 'omitnil,enum'
+          $ref: '#/components/schemas/CodePurpose'
         requestId:
           $ref: '#/components/schemas/ID'
     Session:
@@ -960,7 +956,7 @@ components:
           items:
             $ref: '#/components/schemas/NotificationCategory'
           x-oapi-codegen-extra-tags:
-            validate: 'required,max=7,dive,enum'
+            validate: 'max=7'
     Notification:
       description: Repeats for one target are grouped until read; the fields describe the latest.
       type: object
@@ -1152,7 +1148,7 @@ components:
           format: int64
         event:
           allOf: [{$ref: '#/components/schemas/UserEvent'}]
-          x-go-type: any
+          x-go-type: json.RawMessage
     FailureMessage:
       description: A client message was refused. The socket stays open.
       type: object
@@ -1758,6 +1754,7 @@ components:
           maxLength: 40
           x-oapi-codegen-extra-tags:
             validate: 'min=1,max=40'
+            normalize: singleLine
         avatarId:
           $ref: '#/components/schemas/ID'
     UsernameAvailability:

@@ -68,9 +68,7 @@ components:
           minLength: 1
           maxLength: 64
           x-oapi-codegen-extra-tags: { validate: 'min=1,max=64' }
-        purpose:
-          allOf: [{ $ref: '#/components/schemas/CodePurpose' }]
-          x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+        purpose: { $ref: '#/components/schemas/CodePurpose' }
         requestId: { $ref: '#/components/schemas/ID' }
     CodeDelivery:
       type: object
@@ -95,9 +93,7 @@ components:
           minLength: 1
           maxLength: 32
           x-oapi-codegen-extra-tags: { validate: 'min=1,max=32' }
-        purpose:
-          allOf: [{ $ref: '#/components/schemas/CodePurpose' }]
-          x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+        purpose: { $ref: '#/components/schemas/CodePurpose' }
         requestId: { $ref: '#/components/schemas/ID' }
     Session:
       type: object

@@ -92,7 +92,7 @@ components:
           description: Notifications of these categories are listed, but raise no alert.
           maxItems: 7
           items: { $ref: '#/components/schemas/NotificationCategory' }
-          x-oapi-codegen-extra-tags: { validate: 'required,max=7,dive,enum' }
+          x-oapi-codegen-extra-tags: { validate: 'max=7' }
     Notification:
       description: Repeats for one target are grouped until read; the fields describe the latest.
       type: object

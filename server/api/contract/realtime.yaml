@@ -77,7 +77,7 @@ components:
         id: { type: integer, format: int64 }
         event:
           allOf: [{ $ref: '#/components/schemas/UserEvent' }]
-          x-go-type: any
+          x-go-type: json.RawMessage
     FailureMessage:
       description: A client message was refused. The socket stays open.
       type: object

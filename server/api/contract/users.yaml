@@ -135,7 +135,7 @@ components:
           type: string
           minLength: 1
           maxLength: 40
-          x-oapi-codegen-extra-tags: { validate: 'min=1,max=40' }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=40', normalize: singleLine }
         avatarId: { $ref: '#/components/schemas/ID' }
     UsernameAvailability:
       type: object
