@@ -1,0 +1,7 @@
+package app
+
+type albumsHandler struct{}
+
+func (a *App) buildAlbums() *albumsHandler {
+	return &albumsHandler{}
+}

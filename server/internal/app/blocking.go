@@ -1,0 +1,7 @@
+package app
+
+type blockingHandler struct{}
+
+func (a *App) buildBlocking() *blockingHandler {
+	return &blockingHandler{}
+}

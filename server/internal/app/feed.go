@@ -1,0 +1,7 @@
+package app
+
+type feedHandler struct{}
+
+func (a *App) buildFeed() *feedHandler {
+	return &feedHandler{}
+}

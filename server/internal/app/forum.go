@@ -1,0 +1,7 @@
+package app
+
+type forumHandler struct{}
+
+func (a *App) buildForum() *forumHandler {
+	return &forumHandler{}
+}

@@ -1,0 +1,7 @@
+package app
+
+type friendsHandler struct{}
+
+func (a *App) buildFriends() *friendsHandler {
+	return &friendsHandler{}
+}

@@ -1,0 +1,7 @@
+package app
+
+type gamesHandler struct{}
+
+func (a *App) buildGames() *gamesHandler {
+	return &gamesHandler{}
+}

@@ -1,0 +1,7 @@
+package app
+
+type giftCodesHandler struct{}
+
+func (a *App) buildGiftCodes() *giftCodesHandler {
+	return &giftCodesHandler{}
+}

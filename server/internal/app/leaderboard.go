@@ -1,0 +1,7 @@
+package app
+
+type leaderboardHandler struct{}
+
+func (a *App) buildLeaderboard() *leaderboardHandler {
+	return &leaderboardHandler{}
+}

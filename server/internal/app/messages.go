@@ -1,0 +1,7 @@
+package app
+
+type messagesHandler struct{}
+
+func (a *App) buildMessages() *messagesHandler {
+	return &messagesHandler{}
+}

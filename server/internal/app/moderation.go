@@ -1,0 +1,7 @@
+package app
+
+type moderationHandler struct{}
+
+func (a *App) buildModeration() *moderationHandler {
+	return &moderationHandler{}
+}

@@ -1,0 +1,7 @@
+package app
+
+type profilesHandler struct{}
+
+func (a *App) buildProfiles() *profilesHandler {
+	return &profilesHandler{}
+}

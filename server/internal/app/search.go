@@ -1,0 +1,7 @@
+package app
+
+type searchHandler struct{}
+
+func (a *App) buildSearch() *searchHandler {
+	return &searchHandler{}
+}

@@ -1,0 +1,7 @@
+package app
+
+type trophiesHandler struct{}
+
+func (a *App) buildTrophies() *trophiesHandler {
+	return &trophiesHandler{}
+}

@@ -1,0 +1,228 @@
+// Package realtime serves the WebSocket: the durable user stream, transient channels, and the
+// client messages that features handle. docs/realtime.md describes the protocol.
+//
+// Each connection has one reader goroutine, which runs message and channel handlers in order, and a
+// writer goroutine that exists only while there is something to write. Features register handlers
+// before Run. When Run's context ends, it closes every socket and waits for the readers.
+package realtime
+
+import (
+	"context"
+	"encoding/json"
+	"log/slog"
+	"maps"
+	"slices"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/promauto"
+
+	"floodlight/internal/api"
+	"floodlight/internal/database"
+	"floodlight/internal/httpserver"
+	"floodlight/internal/pubsub"
+)
+
+const (
+	subjectAccessChanged = "user.access"
+	subjectUserMessage   = "user.message"
+
+	// refreshInterval bounds the delay that a lost wake-up causes.
+	refreshInterval = 5 * time.Second
+)
+
+var openSocketCount = promauto.NewGauge(prometheus.GaugeOpts{
+	Name: "floodlight_open_sockets",
+	Help: "Number of authenticated WebSockets.",
+})
+
+type connectionSet map[*Connection]struct{}
+
+// Hub holds the sockets of one instance.
+type Hub struct {
+	db           *database.DB
+	bus          *pubsub.Bus
+	authenticate httpserver.AuthenticateFunc
+
+	eventLoaders    map[string]eventLoader
+	messageHandlers map[string]messageHandler
+	channelHandlers map[api.ChannelKind]ChannelHandler
+
+	// ctx ends when the hub shuts down. Sockets outlive the requests that opened them.
+	ctx        context.Context
+	stop       context.CancelFunc
+	goroutines sync.WaitGroup
+
+	mutex           sync.RWMutex
+	userConnections map[uuid.UUID]connectionSet
+	subscribers     map[api.Channel]connectionSet
+}
+
+// NewHub returns a hub that accepts the tokens that authenticate accepts.
+func NewHub(db *database.DB, bus *pubsub.Bus, authenticate httpserver.AuthenticateFunc) *Hub {
+	hub := &Hub{
+		db:              db,
+		bus:             bus,
+		authenticate:    authenticate,
+		eventLoaders:    map[string]eventLoader{},
+		messageHandlers: map[string]messageHandler{},
+		channelHandlers: map[api.ChannelKind]ChannelHandler{},
+		userConnections: map[uuid.UUID]connectionSet{},
+		subscribers:     map[api.Channel]connectionSet{},
+	}
+	hub.ctx, hub.stop = context.WithCancel(context.Background())
+
+	HandleMessage(hub, string(api.PingMessageTypePing), answerPing)
+	HandleMessage(hub, string(api.SubscribeMessageTypeSubscribe), hub.handleSubscribe)
+	HandleMessage(hub, string(api.UnsubscribeMessageTypeUnsubscribe), hub.handleUnsubscribe)
+
+	bus.Subscribe(database.SubjectUserEvents, func(message pubsub.Message) {
+		for _, connection := range hub.listUserConnections(message.ID) {
+			connection.scheduleEventDelivery()
+		}
+	})
+	bus.Subscribe(subjectUserMessage, func(message pubsub.Message) {
+		for _, connection := range hub.listUserConnections(message.ID) {
+			connection.SendFrame(Frame(message.Payload))
+		}
+	})
+	bus.Subscribe(subjectAccessChanged, func(message pubsub.Message) {
+		if connections := hub.listUserConnections(message.ID); len(connections) > 0 {
+			go hub.refreshConnections(connections)
+		}
+	})
+	return hub
+}
+
+// NotifyAccessChanged makes every instance re-read the sessions and blocks of a user's sockets after
+// tx commits. Sockets whose session is gone are closed.
+func NotifyAccessChanged(tx *database.Tx, userID uuid.UUID) {
+	tx.PublishAfterCommit(subjectAccessChanged, userID)
+}
+
+// SendToUser sends a transient message to the user's sockets on every instance.
+func (h *Hub) SendToUser(userID uuid.UUID, frame Frame) {
+	h.bus.Publish(pubsub.Message{Subject: subjectUserMessage, ID: userID, Payload: json.RawMessage(frame)})
+}
+
+// Run refreshes the sockets until ctx is cancelled, then closes them with a reconnect code.
+func (h *Hub) Run(ctx context.Context) error {
+	ticker := time.NewTicker(refreshInterval)
+	defer ticker.Stop()
+	for {
+		select {
+		case <-ticker.C:
+			h.refreshConnections(h.listConnections())
+		case <-ctx.Done():
+			h.mutex.Lock()
+			h.stop()
+			h.mutex.Unlock()
+			h.goroutines.Wait()
+			return nil
+		}
+	}
+}
+
+// connectionState is what PostgreSQL currently says about a socket's session.
+type connectionState struct {
+	SessionID      uuid.UUID
+	LastEventID    int64
+	BlockedUserIDs []uuid.UUID
+}
+
+func (h *Hub) loadConnectionStates(ctx context.Context, sessionIDs []uuid.UUID) ([]connectionState, error) {
+	return database.QueryRows[connectionState](ctx, h.db, `
+		SELECT sessions.id AS session_id, coalesce(last_event_id, 0) AS last_event_id,
+			array(SELECT hidden_id FROM blocked_pairs WHERE viewer_id = sessions.user_id) AS blocked_user_ids
+		FROM sessions LEFT JOIN user_streams USING (user_id)
+		WHERE sessions.id = ANY($1)`, sessionIDs)
+}
+
+func (h *Hub) refreshConnections(connections []*Connection) {
+	if len(connections) == 0 {
+		return
+	}
+	sessionIDs := make([]uuid.UUID, len(connections))
+	for index, connection := range connections {
+		sessionIDs[index] = connection.Session.ID
+	}
+	ctx, cancel := context.WithTimeout(h.ctx, refreshInterval)
+	defer cancel()
+	states, err := h.loadConnectionStates(ctx, sessionIDs)
+	if err != nil {
+		slog.WarnContext(ctx, "refreshing sockets failed", "error", err)
+		return
+	}
+
+	statesBySession := make(map[uuid.UUID]connectionState, len(states))
+	for _, state := range states {
+		statesBySession[state.SessionID] = state
+	}
+	for _, connection := range connections {
+		if state, isSignedIn := statesBySession[connection.Session.ID]; isSignedIn {
+			connection.applyState(state)
+		} else {
+			connection.Close(closeUnauthenticated)
+		}
+	}
+}
+
+// startGoroutine runs work unless the hub has stopped, and reports whether it did.
+func (h *Hub) startGoroutine(work func()) bool {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	if h.ctx.Err() != nil {
+		return false
+	}
+	h.goroutines.Go(work)
+	return true
+}
+
+func (h *Hub) addConnection(connection *Connection) {
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	addToSet(h.userConnections, connection.Session.UserID, connection)
+	openSocketCount.Inc()
+}
+
+func (h *Hub) removeConnection(connection *Connection) {
+	for _, channel := range connection.listChannels() {
+		h.Unsubscribe(connection, channel)
+	}
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	removeFromSet(h.userConnections, connection.Session.UserID, connection)
+	openSocketCount.Dec()
+}
+
+func (h *Hub) listUserConnections(userID uuid.UUID) []*Connection {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	return slices.Collect(maps.Keys(h.userConnections[userID]))
+}
+
+func (h *Hub) listConnections() []*Connection {
+	h.mutex.RLock()
+	defer h.mutex.RUnlock()
+	var connections []*Connection
+	for _, set := range h.userConnections {
+		connections = slices.AppendSeq(connections, maps.Keys(set))
+	}
+	return connections
+}
+
+func addToSet[Key comparable](sets map[Key]connectionSet, key Key, connection *Connection) {
+	if sets[key] == nil {
+		sets[key] = connectionSet{}
+	}
+	sets[key][connection] = struct{}{}
+}
+
+func removeFromSet[Key comparable](sets map[Key]connectionSet, key Key, connection *Connection) {
+	delete(sets[key], connection)
+	if len(sets[key]) == 0 {
+		delete(sets, key)
+	}
+}

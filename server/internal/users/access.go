@@ -1,0 +1,61 @@
+package users
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"floodlight/internal/api"
+	"floodlight/internal/apierror"
+	"floodlight/internal/database"
+)
+
+// RunAsUser runs work in a transaction that first locks the actor's row and checks that the actor is
+// still active. It serializes one user's writes, so a replayed request cannot race its original.
+func RunAsUser(ctx context.Context, db *database.DB, actorID uuid.UUID, work func(tx *database.Tx) error) error {
+	return database.RunTransaction(ctx, db, func(tx *database.Tx) error {
+		if err := LockUsers(ctx, tx, actorID); err != nil {
+			return err
+		}
+		return work(tx)
+	})
+}
+
+// LockUsers locks the rows of the actor and the others in id order, and checks that the actor is
+// still active. It must be the transaction's first lock.
+func LockUsers(ctx context.Context, tx *database.Tx, actorID uuid.UUID, otherIDs ...uuid.UUID) error {
+	type lockedUser struct {
+		ID     uuid.UUID
+		Status api.UserStatus
+	}
+	locked, err := database.QueryRows[lockedUser](ctx, tx,
+		`SELECT id, status FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE`,
+		append([]uuid.UUID{actorID}, otherIDs...))
+	if err != nil {
+		return fmt.Errorf("lock users: %w", err)
+	}
+	for _, user := range locked {
+		if user.ID == actorID && user.Status == api.UserStatusActive {
+			return nil
+		}
+	}
+	return apierror.Unauthenticated()
+}
+
+// GetVisibleUser returns userID's summary, or a 404 if that user is deleted, has no profile yet, or
+// is hidden from viewerID by a block.
+func GetVisibleUser(ctx context.Context, q database.Querier, viewerID, userID uuid.UUID) (api.UserSummary, error) {
+	summary, err := database.FindValue[api.UserSummary](ctx, q, `
+		SELECT summary FROM users JOIN user_summaries USING (id)
+		WHERE id = $2 AND username IS NOT NULL
+			AND NOT EXISTS (SELECT FROM blocked_pairs WHERE viewer_id = $1 AND hidden_id = $2)`,
+		viewerID, userID)
+	if err != nil {
+		return api.UserSummary{}, fmt.Errorf("load user %s: %w", userID, err)
+	}
+	if summary == nil {
+		return api.UserSummary{}, apierror.NotFound("user")
+	}
+	return *summary, nil
+}
