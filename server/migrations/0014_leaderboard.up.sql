@@ -1,0 +1,29 @@
+-- One row: the zone in which the stored weeks start.
+CREATE TABLE leaderboard_settings (time_zone text NOT NULL);
+INSERT INTO leaderboard_settings VALUES ('UTC');
+
+-- The Monday of the week that contains moment.
+CREATE FUNCTION get_leaderboard_week(moment timestamptz, time_zone text) RETURNS date
+  LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+  RETURN date_trunc('week', moment AT TIME ZONE time_zone)::date;
+
+CREATE TABLE popularity_scores (
+  user_id uuid NOT NULL REFERENCES users,
+  -- The week's Monday, or '-infinity' for all time.
+  week date NOT NULL,
+  upvote_count integer NOT NULL,
+  like_count integer NOT NULL,
+  friend_count integer NOT NULL,
+  score integer NOT NULL GENERATED ALWAYS AS (upvote_count + like_count + 3 * friend_count) STORED,
+  PRIMARY KEY (user_id, week)
+-- Counting the higher scores reads only the index as long as the table is vacuumed often.
+) WITH (autovacuum_vacuum_scale_factor = 0.01);
+CREATE INDEX popularity_scores_rank_index ON popularity_scores (week, score);
+
+-- Suspended and deleted users. They have no score, and what they gave counts for nobody.
+CREATE TABLE leaderboard_exclusions (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  -- NULL means permanent.
+  ends_at timestamptz
+);
+CREATE INDEX leaderboard_exclusions_end_index ON leaderboard_exclusions (ends_at);
