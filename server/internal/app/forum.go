@@ -1,7 +1,9 @@
 package app
 
-type forumHandler struct{}
+import "floodlight/internal/forum"
+
+type forumHandler = forum.Handler
 
 func (a *App) buildForum() *forumHandler {
-	return &forumHandler{}
+	return forum.NewHandler(forum.NewService(a.DB))
 }
