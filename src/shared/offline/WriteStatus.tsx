@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
-import { confirmAction } from '../components/sheet/confirmAction';
 import { Text } from '../components/Text';
+import { confirmDiscardWrite } from './confirmDiscardWrite';
 import { useIsOnline } from './useIsOnline';
-import { discardWrite, removeWrite, retryWrite } from './writeQueue';
+import { removeWrite, retryWrite } from './writeQueue';
 import type { QueuedWrite } from './writeType';
 
 interface WriteStatusProps {
@@ -33,18 +33,6 @@ export function WriteStatus({ write, onEdit, align = 'start' }: WriteStatusProps
   function editWrite() {
     onEdit();
     removeWrite(write.id);
-  }
-
-  async function confirmDiscard() {
-    const isConfirmed = await confirmAction({
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('common:actions.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      discardWrite(write.id);
-    }
   }
 
   return (
@@ -77,7 +65,7 @@ export function WriteStatus({ write, onEdit, align = 'start' }: WriteStatusProps
             variant="destructive"
             size="small"
             label={t('common:actions.discard')}
-            onPress={() => void confirmDiscard()}
+            onPress={() => void confirmDiscardWrite(write.id)}
           />
         </View>
       )}

@@ -19,16 +19,23 @@ export function saveDraft(key: string, value: unknown): void {
   void (value === undefined ? storage.remove(key) : storage.write(key, value));
 }
 
+/** Merges changes into the draft for `key`, without subscribing to it. */
+export function updateDraft<Draft extends object>(
+  key: string,
+  emptyDraft: Draft,
+  getChanges: (draft: Draft) => Partial<Draft>,
+): void {
+  const draft = (useDraftStore.getState()[key] as Draft | undefined) ?? emptyDraft;
+  saveDraft(key, { ...draft, ...getChanges(draft) });
+}
+
 /** Composer state that survives navigation and restarts. `key` names one composer and target. */
 export function useDraft<Draft extends object>(key: string, emptyDraft: Draft) {
   const storedDraft = useDraftStore((drafts) => drafts[key]) as Draft | undefined;
 
   return {
     draft: storedDraft ?? emptyDraft,
-    updateDraft: (changes: Partial<Draft>) => {
-      const currentDraft = (useDraftStore.getState()[key] as Draft | undefined) ?? emptyDraft;
-      saveDraft(key, { ...currentDraft, ...changes });
-    },
+    updateDraft: (changes: Partial<Draft>) => updateDraft(key, emptyDraft, () => changes),
     clearDraft: () => saveDraft(key, undefined),
   };
 }
