@@ -12,6 +12,13 @@ import { installFakeSocket } from './fakeSocket';
 
 export const sessionToken = 'session-token';
 
+// A finite gcTime leaves a timer per query and mutation, which keeps Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
 /** Drops what a restart drops. The fake platform keeps the device's storage. */
 export function resetMemory(): void {
   queryClient.clear();
