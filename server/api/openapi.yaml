@@ -254,7 +254,6 @@ paths:
           in: query
           required: true
           schema: {$ref: '#/components/schemas/RoomListState'}
-          x-oapi-codegen-extra-tags: {validate: enum}
         - {name: categoryId, in: query, schema: {$ref: '#/components/schemas/ID'}}
         - name: topicId
           in: query
@@ -1331,19 +1330,16 @@ components:
       required: [id, title, categoryId]
       properties:
         id:
-          allOf: [{$ref: '#/components/schemas/ID'}]
-          x-oapi-codegen-extra-tags:
-            validate: required
+          $ref: '#/components/schemas/ID'
         title:
           type: string
           minLength: 1
           maxLength: 80
           x-oapi-codegen-extra-tags:
             validate: 'min=1,max=80'
+            normalize: singleLine
         categoryId:
-          allOf: [{$ref: '#/components/schemas/ID'}]
-          x-oapi-codegen-extra-tags:
-            validate: required
+          $ref: '#/components/schemas/ID'
         topicId:
           $ref: '#/components/schemas/ID'
         scheduledAt:
@@ -1359,6 +1355,7 @@ components:
           maxLength: 80
           x-oapi-codegen-extra-tags:
             validate: 'omitnil,max=80'
+            normalize: singleLine
     RaisedHand:
       type: object
       additionalProperties: false
@@ -1368,7 +1365,7 @@ components:
           $ref: '#/components/schemas/ID'
         subject:
           type: string
-          description: Empty if none was given.
+          description: 'Empty if none was given, or if a block hides it.'
         hasSpoken:
           type: boolean
           description: Whether the user has been a speaker in this room.
@@ -1386,17 +1383,13 @@ components:
       required: [role]
       properties:
         role:
-          allOf: [{$ref: '#/components/schemas/AssignableRoomRole'}]
-          x-oapi-codegen-extra-tags:
-            validate: enum
+          $ref: '#/components/schemas/AssignableRoomRole'
     EnableCallInsRequest:
       type: object
       required: [seconds]
       properties:
         seconds:
-          allOf: [{$ref: '#/components/schemas/CallInSeconds'}]
-          x-oapi-codegen-extra-tags:
-            validate: enum
+          $ref: '#/components/schemas/CallInSeconds'
     CallInCommand:
       type: object
       required: [requestId]
@@ -1404,16 +1397,12 @@ components:
         requestId:
           description: New for each tap. A request that repeats it has no further effect.
           allOf: [{$ref: '#/components/schemas/ID'}]
-          x-oapi-codegen-extra-tags:
-            validate: required
     SendRoomChatMessageRequest:
       type: object
       required: [id, text]
       properties:
         id:
-          allOf: [{$ref: '#/components/schemas/ID'}]
-          x-oapi-codegen-extra-tags:
-            validate: required
+          $ref: '#/components/schemas/ID'
         text:
           type: string
           minLength: 1
@@ -1529,11 +1518,13 @@ components:
         offerId:
           $ref: '#/components/schemas/ID'
         direction:
-          allOf: [{$ref: '#/components/schemas/AudioDirection'}]
-          x-oapi-codegen-extra-tags:
-            validate: enum
+          $ref: '#/components/schemas/AudioDirection'
         sdp:
           type: string
+          maxLength: 40000
+          x-oapi-codegen-extra-tags:
+            validate: 'max=40000'
+            normalize: none
     RoomReactMessage:
       description: Reactions beyond 2 a second, after a burst of 8, are dropped silently.
       type: object
@@ -1545,9 +1536,7 @@ components:
         roomId:
           $ref: '#/components/schemas/ID'
         kind:
-          allOf: [{$ref: '#/components/schemas/RoomReactionKind'}]
-          x-oapi-codegen-extra-tags:
-            validate: enum
+          $ref: '#/components/schemas/RoomReactionKind'
     RoomSnapshotMessage:
       description: The answer to each `subscribe`. It replaces the client's state of the room.
       type: object
@@ -1614,7 +1603,7 @@ components:
           items:
             $ref: '#/components/schemas/ID'
     RoomLeftMessage:
-      description: This session is not in the room. It is the last message of the subscription.
+      description: This session is not in the room. Nothing follows, and the client unsubscribes.
       type: object
       additionalProperties: false
       required: [type, roomId, reason]

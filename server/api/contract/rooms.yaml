@@ -20,7 +20,6 @@ paths:
           in: query
           required: true
           schema: { $ref: '#/components/schemas/RoomListState' }
-          x-oapi-codegen-extra-tags: { validate: enum }
         - { name: categoryId, in: query, schema: { $ref: '#/components/schemas/ID' } }
         - name: topicId
           in: query
@@ -439,17 +438,13 @@ components:
       type: object
       required: [id, title, categoryId]
       properties:
-        id:
-          allOf: [{ $ref: '#/components/schemas/ID' }]
-          x-oapi-codegen-extra-tags: { validate: required }
+        id: { $ref: '#/components/schemas/ID' }
         title:
           type: string
           minLength: 1
           maxLength: 80
-          x-oapi-codegen-extra-tags: { validate: 'min=1,max=80' }
-        categoryId:
-          allOf: [{ $ref: '#/components/schemas/ID' }]
-          x-oapi-codegen-extra-tags: { validate: required }
+          x-oapi-codegen-extra-tags: { validate: 'min=1,max=80', normalize: singleLine }
+        categoryId: { $ref: '#/components/schemas/ID' }
         topicId: { $ref: '#/components/schemas/ID' }
         scheduledAt:
           type: string
@@ -462,14 +457,14 @@ components:
           type: string
           description: One line, which only the host and co-hosts see.
           maxLength: 80
-          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=80' }
+          x-oapi-codegen-extra-tags: { validate: 'omitnil,max=80', normalize: singleLine }
     RaisedHand:
       type: object
       additionalProperties: false
       required: [userId, subject, hasSpoken]
       properties:
         userId: { $ref: '#/components/schemas/ID' }
-        subject: { type: string, description: Empty if none was given. }
+        subject: { type: string, description: 'Empty if none was given, or if a block hides it.' }
         hasSpoken: { type: boolean, description: Whether the user has been a speaker in this room. }
     RaisedHandList:
       type: object
@@ -481,16 +476,12 @@ components:
       type: object
       required: [role]
       properties:
-        role:
-          allOf: [{ $ref: '#/components/schemas/AssignableRoomRole' }]
-          x-oapi-codegen-extra-tags: { validate: enum }
+        role: { $ref: '#/components/schemas/AssignableRoomRole' }
     EnableCallInsRequest:
       type: object
       required: [seconds]
       properties:
-        seconds:
-          allOf: [{ $ref: '#/components/schemas/CallInSeconds' }]
-          x-oapi-codegen-extra-tags: { validate: enum }
+        seconds: { $ref: '#/components/schemas/CallInSeconds' }
     CallInCommand:
       type: object
       required: [requestId]
@@ -498,14 +489,11 @@ components:
         requestId:
           description: New for each tap. A request that repeats it has no further effect.
           allOf: [{ $ref: '#/components/schemas/ID' }]
-          x-oapi-codegen-extra-tags: { validate: required }
     SendRoomChatMessageRequest:
       type: object
       required: [id, text]
       properties:
-        id:
-          allOf: [{ $ref: '#/components/schemas/ID' }]
-          x-oapi-codegen-extra-tags: { validate: required }
+        id: { $ref: '#/components/schemas/ID' }
         text:
           type: string
           minLength: 1
@@ -612,10 +600,11 @@ components:
         type: { type: string, enum: [room.offer] }
         roomId: { $ref: '#/components/schemas/ID' }
         offerId: { $ref: '#/components/schemas/ID' }
-        direction:
-          allOf: [{ $ref: '#/components/schemas/AudioDirection' }]
-          x-oapi-codegen-extra-tags: { validate: enum }
-        sdp: { type: string }
+        direction: { $ref: '#/components/schemas/AudioDirection' }
+        sdp:
+          type: string
+          maxLength: 40000
+          x-oapi-codegen-extra-tags: { validate: 'max=40000', normalize: none }
     RoomReactMessage:
       description: Reactions beyond 2 a second, after a burst of 8, are dropped silently.
       type: object
@@ -623,9 +612,7 @@ components:
       properties:
         type: { type: string, enum: [room.react] }
         roomId: { $ref: '#/components/schemas/ID' }
-        kind:
-          allOf: [{ $ref: '#/components/schemas/RoomReactionKind' }]
-          x-oapi-codegen-extra-tags: { validate: enum }
+        kind: { $ref: '#/components/schemas/RoomReactionKind' }
     RoomSnapshotMessage:
       description: The answer to each `subscribe`. It replaces the client's state of the room.
       type: object
@@ -668,7 +655,7 @@ components:
           description: The whole queue, present only if its order or a subject may have changed.
           items: { $ref: '#/components/schemas/ID' }
     RoomLeftMessage:
-      description: This session is not in the room. It is the last message of the subscription.
+      description: This session is not in the room. Nothing follows, and the client unsubscribes.
       type: object
       additionalProperties: false
       required: [type, roomId, reason]

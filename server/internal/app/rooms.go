@@ -1,9 +1,27 @@
 package app
 
-import "floodlight/internal/api"
+import (
+	"fmt"
 
-type roomsHandler struct{ api.StrictServerInterface }
+	"floodlight/internal/rooms"
+	"floodlight/internal/sfu"
+)
+
+type roomsHandler = rooms.Handler
 
 func (a *App) buildRooms() (*roomsHandler, error) {
-	return &roomsHandler{}, nil
+	relay, err := sfu.NewRelay(sfu.Config{
+		PublicIP: a.config.AudioPublicAddress,
+		UDPPort:  a.config.AudioUDPPort,
+		TCPPort:  a.config.AudioTCPPort,
+		Clock:    a.dependencies.Clock,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("start the audio relay on AUDIO_UDP_PORT and AUDIO_TCP_PORT: %w", err)
+	}
+	a.addBackgroundTask(rooms.NewLive(a.DB, a.bus, a.hub, relay).Run)
+
+	service := rooms.NewService(a.DB)
+	service.RegisterJobs(a.jobs)
+	return rooms.NewHandler(service), nil
 }

@@ -5,11 +5,12 @@ import (
 	"fmt"
 	"net/netip"
 	"sync"
-	"sync/atomic"
 
 	"github.com/jonboulle/clockwork"
 	"github.com/pion/ice/v4"
 	"github.com/pion/webrtc/v4"
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/promauto"
 )
 
 const (
@@ -18,6 +19,11 @@ const (
 	// packets instead of blocking the fan-out.
 	tcpWriteBufferBytes = 64 << 10
 )
+
+var openConnectionCount = promauto.NewGauge(prometheus.GaugeOpts{
+	Name: "floodlight_audio_connections",
+	Help: "Number of WebRTC connections of listeners and speakers.",
+})
 
 // Config holds the settings of a Relay.
 type Config struct {
@@ -38,8 +44,7 @@ type Relay struct {
 	publisherAPI *webrtc.API
 	certificate  *webrtc.Certificate
 
-	connectionCount atomic.Int64
-	closings        sync.WaitGroup
+	closings sync.WaitGroup
 }
 
 // NewRelay binds both ports.
@@ -75,11 +80,6 @@ func NewRelay(config Config) (*Relay, error) {
 	return relay, nil
 }
 
-// CountConnections returns the number of peer connections that have not finished closing.
-func (r *Relay) CountConnections() int {
-	return int(r.connectionCount.Load())
-}
-
 // Close waits for the connections of closed rooms, then releases both ports.
 func (r *Relay) Close() error {
 	r.closings.Wait()
@@ -100,7 +100,7 @@ func (r *Relay) openConnection(api *webrtc.API) (*connection, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create peer connection: %w", err)
 	}
-	r.connectionCount.Add(1)
+	openConnectionCount.Inc()
 	return &connection{PeerConnection: peerConnection, relay: r}, nil
 }
 
@@ -110,7 +110,7 @@ func (c *connection) closeInBackground() {
 		c.relay.closings.Go(func() {
 			// An error means that the peer was already unreachable. The resources are still released.
 			_ = c.GracefulClose()
-			c.relay.connectionCount.Add(-1)
+			openConnectionCount.Dec()
 		})
 	})
 }

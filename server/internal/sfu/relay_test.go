@@ -49,7 +49,7 @@ func TestInvalidOfferIsRefusedAndLeavesNoConnection(t *testing.T) {
 			_, err := sfutest.ConnectListener(signal, sfutest.Transport{}, nil)
 
 			require.ErrorIs(t, err, ErrInvalidOffer)
-			assert.Eventually(t, func() bool { return room.relay.CountConnections() == 0 }, waitTimeout, pollInterval)
+			sfutest.WaitForConnectionCount(t, 0)
 		})
 	}
 }
@@ -60,7 +60,7 @@ func TestConnectionThatTheClientClosesIsReleased(t *testing.T) {
 	room.startRecorder(carol).Close()
 	room.startPublisher(alice).Close()
 
-	assert.Eventually(t, func() bool { return room.relay.CountConnections() == 0 }, waitTimeout, pollInterval)
+	sfutest.WaitForConnectionCount(t, 0)
 }
 
 func TestClosedRoomLeavesNoGoroutineOrConnection(t *testing.T) {
@@ -83,7 +83,7 @@ func TestClosedRoomLeavesNoGoroutineOrConnection(t *testing.T) {
 
 	room.Close()
 
-	require.Eventually(t, func() bool { return room.relay.CountConnections() == 0 }, waitTimeout, pollInterval)
+	sfutest.WaitForConnectionCount(t, 0)
 	for _, client := range clients {
 		client.Close()
 	}

@@ -1,12 +1,14 @@
 package sfutest
 
 import (
+	"context"
 	"slices"
 	"sync"
 	"testing"
 	"time"
 
 	"github.com/pion/rtp"
+	"github.com/prometheus/client_golang/prometheus"
 	"github.com/stretchr/testify/require"
 )
 
@@ -76,8 +78,41 @@ func (p *Publisher) SendUntilReceived(t testing.TB, payload string, recorders ..
 	}
 }
 
+// StartTalking repeats payload as speech in the background, until stop is called or the test ends.
+func (p *Publisher) StartTalking(t testing.TB, payload string) (stop func()) {
+	ctx, cancel := context.WithCancel(t.Context())
+	var sender sync.WaitGroup
+	sender.Go(func() {
+		for ticks := time.Tick(p.PacketDuration); ctx.Err() == nil; <-ticks {
+			// The relay may close the connection, which a test observes with WaitUntilClosed.
+			_ = p.SendVoice([]byte(payload))
+		}
+	})
+	stop = func() {
+		cancel()
+		sender.Wait()
+	}
+	t.Cleanup(stop)
+	return stop
+}
+
 // WaitUntilClosed blocks until the relay has closed the connection.
 func (c *Connection) WaitUntilClosed(t testing.TB) {
 	t.Helper()
 	require.Eventually(t, c.IsClosed, waitTimeout, sendInterval, "the connection is still open")
+}
+
+// WaitForConnectionCount blocks until the relays of this process hold the expected number of
+// connections. A test that calls it cannot be parallel.
+func WaitForConnectionCount(t testing.TB, expected int) {
+	t.Helper()
+	require.Eventually(t, func() bool {
+		families, _ := prometheus.DefaultGatherer.Gather()
+		for _, family := range families {
+			if family.GetName() == "floodlight_audio_connections" {
+				return int(family.GetMetric()[0].GetGauge().GetValue()) == expected
+			}
+		}
+		return false
+	}, waitTimeout, sendInterval, "the connection count is not %d", expected)
 }
