@@ -13,6 +13,7 @@ import (
 	"syscall"
 
 	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9/logging"
 
 	"floodlight/dev/demo"
 	"floodlight/dev/fakes"
@@ -26,6 +27,7 @@ import (
 func main() {
 	isTemporary := flag.Bool("temporary", false, "use a new database at TEST_DATABASE_URL and drop it on exit")
 	flag.Parse()
+	logging.Disable()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := runDevServer(ctx, *isTemporary)

@@ -92,11 +92,15 @@ func (c *Connection) Close(code int) {
 	defer c.mutex.Unlock()
 	if !c.isClosed {
 		c.isClosed = true
-		go closeSocket(c.socket, code)
+		go c.hub.closeSocket(c.socket, code)
 	}
 }
 
-func closeSocket(socket *websocket.Conn, code int) {
+func (h *Hub) closeSocket(socket *websocket.Conn, code int) {
+	// Shutdown also fails the reads and queries in progress, which must not choose the code.
+	if h.ctx.Err() != nil {
+		code = websocket.CloseServiceRestart
+	}
 	// The peer may be gone; the socket is closed either way.
 	_ = socket.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(code, ""), time.Now().Add(closeTimeout))
 	socket.Close()

@@ -42,21 +42,21 @@ func (h *Hub) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	}
 	socket.SetReadLimit(maxMessageBytes)
 	if !h.startGoroutine(func() { h.serveSocket(socket) }) {
-		closeSocket(socket, websocket.CloseServiceRestart)
+		h.closeSocket(socket, websocket.CloseServiceRestart)
 	}
 }
 
 func (h *Hub) serveSocket(socket *websocket.Conn) {
-	cancelShutdownClose := context.AfterFunc(h.ctx, func() { closeSocket(socket, websocket.CloseServiceRestart) })
+	cancelShutdownClose := context.AfterFunc(h.ctx, func() { h.closeSocket(socket, websocket.CloseServiceRestart) })
 	defer cancelShutdownClose()
 
 	connection, err := h.acceptConnection(socket)
 	if _, isRefusal := errors.AsType[*apierror.Error](err); isRefusal {
-		closeSocket(socket, closeUnauthenticated)
+		h.closeSocket(socket, closeUnauthenticated)
 		return
 	}
 	if err != nil {
-		closeSocket(socket, websocket.CloseTryAgainLater)
+		h.closeSocket(socket, websocket.CloseTryAgainLater)
 		return
 	}
 
