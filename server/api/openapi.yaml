@@ -54,6 +54,100 @@ paths:
                 $ref: '#/components/schemas/Operator'
         default:
           $ref: '#/components/responses/Error'
+  /users/{userId}/albums:
+    get:
+      operationId: listAlbums
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The user's albums, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlbumPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /albums:
+    post:
+      operationId: createAlbum
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateAlbumRequest'
+      responses:
+        '200':
+          description: The album.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Album'
+        default:
+          $ref: '#/components/responses/Error'
+  /albums/{albumId}:
+    get:
+      operationId: getAlbum
+      parameters:
+        - $ref: '#/components/parameters/AlbumID'
+      responses:
+        '200':
+          description: The album.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Album'
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: renameAlbum
+      parameters:
+        - $ref: '#/components/parameters/AlbumID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RenameAlbumRequest'
+      responses:
+        '204':
+          description: The title is stored.
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteAlbum
+      parameters:
+        - $ref: '#/components/parameters/AlbumID'
+      responses:
+        '204':
+          description: The album and its photos are deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /albums/{albumId}/photos/{photoId}:
+    put:
+      operationId: addAlbumPhoto
+      description: Adds the uploaded image `photoId`. An album with 100 photos answers `albumFull`.
+      parameters:
+        - $ref: '#/components/parameters/AlbumID'
+        - $ref: '#/components/parameters/PhotoID'
+      responses:
+        '204':
+          description: The photo is in the album.
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteAlbumPhoto
+      parameters:
+        - $ref: '#/components/parameters/AlbumID'
+        - $ref: '#/components/parameters/PhotoID'
+      responses:
+        '204':
+          description: The photo is deleted.
+        default:
+          $ref: '#/components/responses/Error'
   /auth/request-code:
     post:
       operationId: requestCode
@@ -105,6 +199,155 @@ paths:
           description: The token is revoked and its sockets are closed.
         default:
           $ref: '#/components/responses/Error'
+  /feed:
+    get:
+      operationId: listFeed
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The user's photo posts, and their friends' photo posts and forum activity, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedItemPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /users/{userId}/timeline:
+    get:
+      operationId: listTimeline
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One user's photo posts and forum activity, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedItemPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /posts:
+    post:
+      operationId: createPhotoPost
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreatePhotoPostRequest'
+      responses:
+        '200':
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedItem'
+        default:
+          $ref: '#/components/responses/Error'
+  /posts/{feedItemId}:
+    get:
+      operationId: getPhotoPost
+      parameters:
+        - $ref: '#/components/parameters/FeedItemID'
+      responses:
+        '200':
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedItem'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deletePhotoPost
+      parameters:
+        - $ref: '#/components/parameters/FeedItemID'
+      responses:
+        '204':
+          description: The post is deleted.
+        default:
+          $ref: '#/components/responses/Error'
+  /posts/{feedItemId}/like:
+    put:
+      operationId: addLike
+      parameters:
+        - $ref: '#/components/parameters/FeedItemID'
+      responses:
+        '200':
+          description: The resulting state.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikeState'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: removeLike
+      parameters:
+        - $ref: '#/components/parameters/FeedItemID'
+      responses:
+        '200':
+          description: The resulting state.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikeState'
+        default:
+          $ref: '#/components/responses/Error'
+  /posts/{feedItemId}/comments:
+    get:
+      operationId: listComments
+      parameters:
+        - $ref: '#/components/parameters/FeedItemID'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Comments, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentPage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createComment
+      parameters:
+        - $ref: '#/components/parameters/FeedItemID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateCommentRequest'
+      responses:
+        '200':
+          description: The comment and the post's comment count.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedComment'
+        default:
+          $ref: '#/components/responses/Error'
+  /posts/{feedItemId}/comments/{commentId}:
+    delete:
+      operationId: deleteComment
+      parameters:
+        - $ref: '#/components/parameters/FeedItemID'
+        - $ref: '#/components/parameters/CommentID'
+      responses:
+        '200':
+          description: The post's comment count without the comment.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommentCount'
+        default:
+          $ref: '#/components/responses/Error'
   /categories:
     get:
       operationId: listCategories
@@ -115,6 +358,139 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CategoryList'
+        default:
+          $ref: '#/components/responses/Error'
+  /friendships:
+    get:
+      operationId: listFriendships
+      parameters:
+        - name: userIds
+          in: query
+          required: true
+          schema: {type: array, maxItems: 100, items: {$ref: '#/components/schemas/ID'}}
+          x-oapi-codegen-extra-tags: {validate: 'max=100'}
+      responses:
+        '200':
+          description: One friendship for each of `userIds`.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendshipList'
+        default:
+          $ref: '#/components/responses/Error'
+  /friend-requests:
+    get:
+      operationId: listFriendRequests
+      parameters:
+        - name: direction
+          in: query
+          required: true
+          schema: {$ref: '#/components/schemas/FriendRequestDirection'}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Pending requests, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendRequestPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /friend-requests/count:
+    get:
+      operationId: getFriendRequestCount
+      responses:
+        '200':
+          description: The number of pending requests that the user has received.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendRequestCount'
+        default:
+          $ref: '#/components/responses/Error'
+  /friend-requests/{userId}:
+    put:
+      operationId: sendFriendRequest
+      description: If the other user has already sent a request, the two become friends.
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+      responses:
+        '200':
+          description: The resulting friendship.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Friendship'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteFriendRequest
+      description: Cancels a sent request or declines a received one. It never ends a friendship.
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+      responses:
+        '200':
+          description: The resulting friendship.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Friendship'
+        default:
+          $ref: '#/components/responses/Error'
+  /friends/{userId}:
+    put:
+      operationId: acceptFriendRequest
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+      responses:
+        '200':
+          description: The resulting friendship.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Friendship'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: removeFriend
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+      responses:
+        '200':
+          description: The resulting friendship.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Friendship'
+        default:
+          $ref: '#/components/responses/Error'
+  /friend-suggestions:
+    get:
+      operationId: listFriendSuggestions
+      responses:
+        '200':
+          description: Friends of friends, then recently active users.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendSuggestionList'
+        default:
+          $ref: '#/components/responses/Error'
+  /users/{userId}/friends:
+    get:
+      operationId: listFriends
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The user's friends, latest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendPage'
         default:
           $ref: '#/components/responses/Error'
   /media:
@@ -737,6 +1113,30 @@ components:
         maximum: 100
       x-oapi-codegen-extra-tags:
         validate: 'omitnil,min=1,max=100'
+    AlbumID:
+      name: albumId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/ID'
+    PhotoID:
+      name: photoId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/ID'
+    FeedItemID:
+      name: feedItemId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/ID'
+    CommentID:
+      name: commentId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/ID'
     RoomID:
       name: roomId
       in: path
@@ -789,6 +1189,7 @@ components:
         - rateLimited
         - unavailable
         - internal
+        - albumFull
         - phoneInvalid
         - phoneOnHold
         - codeMalformed
@@ -799,6 +1200,7 @@ components:
         - codeHourlyLimit
         - smsUnavailable
         - suspended
+        - friendRequestMissing
         - imageTooLarge
         - imageTooManyPixels
         - imageFormatUnsupported
@@ -855,6 +1257,73 @@ components:
           type: string
           format: date-time
           description: Set with `phoneOnHold`.
+    Album:
+      type: object
+      additionalProperties: false
+      required: [id, owner, title, photos, createdAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        owner:
+          $ref: '#/components/schemas/UserSummary'
+        title:
+          type: string
+        photos:
+          description: In the order of addition.
+          type: array
+          items:
+            $ref: '#/components/schemas/Image'
+        createdAt:
+          type: string
+          format: date-time
+    AlbumSummary:
+      type: object
+      additionalProperties: false
+      required: [id, title, photoCount]
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        title:
+          type: string
+        photoCount:
+          type: integer
+        cover:
+          $ref: '#/components/schemas/Image'
+    AlbumPage:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlbumSummary'
+        nextCursor:
+          type: string
+    CreateAlbumRequest:
+      type: object
+      required: [id, title]
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            validate: 'min=1,max=60'
+            normalize: singleLine
+    RenameAlbumRequest:
+      type: object
+      required: [title]
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            validate: 'min=1,max=60'
+            normalize: singleLine
     CodePurpose:
       type: string
       enum: [signIn, accountDeletion]
@@ -916,6 +1385,146 @@ components:
           type: string
         user:
           $ref: '#/components/schemas/Account'
+    FeedItemType:
+      type: string
+      enum: [photo, forumActivity]
+    FeedItem:
+      description: A photo post, or forum activity, which has no caption, images, likes or comments.
+      type: object
+      additionalProperties: false
+      required: [id, type, author, caption, images, likeCount, commentCount, isLiked, createdAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        type:
+          $ref: '#/components/schemas/FeedItemType'
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        caption:
+          type: string
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/Image'
+        likeCount:
+          type: integer
+        commentCount:
+          type: integer
+        isLiked:
+          type: boolean
+        forumActivity:
+          $ref: '#/components/schemas/ForumActivity'
+        createdAt:
+          type: string
+          format: date-time
+    ForumActivity:
+      description: The author's latest post in one topic on one UTC day.
+      type: object
+      additionalProperties: false
+      required: [topicId, topicTitle, excerpt]
+      properties:
+        topicId:
+          $ref: '#/components/schemas/ID'
+        topicTitle:
+          type: string
+        replySequence:
+          type: integer
+          description: Absent if the author opened the topic.
+        excerpt:
+          type: string
+          description: The start of the reply or topic.
+    FeedItemPage:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedItem'
+        nextCursor:
+          type: string
+    CreatePhotoPostRequest:
+      type: object
+      required: [id, caption, imageIds]
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        caption:
+          type: string
+          maxLength: 1000
+          x-oapi-codegen-extra-tags:
+            validate: 'max=1000'
+        imageIds:
+          type: array
+          minItems: 1
+          maxItems: 4
+          items:
+            $ref: '#/components/schemas/ID'
+          x-oapi-codegen-extra-tags:
+            validate: 'min=1,max=4'
+    LikeState:
+      type: object
+      additionalProperties: false
+      required: [isLiked, likeCount]
+      properties:
+        isLiked:
+          type: boolean
+        likeCount:
+          type: integer
+    Comment:
+      type: object
+      additionalProperties: false
+      required: [id, author, text, createdAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        text:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    CommentPage:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        nextCursor:
+          type: string
+    CreateCommentRequest:
+      type: object
+      required: [id, text]
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+          x-oapi-codegen-extra-tags:
+            validate: 'min=1,max=500'
+    CreatedComment:
+      type: object
+      additionalProperties: false
+      required: [comment, commentCount]
+      properties:
+        comment:
+          $ref: '#/components/schemas/Comment'
+        commentCount:
+          type: integer
+    CommentCount:
+      type: object
+      additionalProperties: false
+      required: [commentCount]
+      properties:
+        commentCount:
+          type: integer
     CategoryIcon:
       type: string
       enum: [general, matchDay, transfers, tactics, awayDays, kits]
@@ -958,6 +1567,103 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Category'
+    FriendshipState:
+      type: string
+      enum: [none, requestSent, requestReceived, friends]
+    FriendRequestDirection:
+      type: string
+      enum: [received, sent]
+    Friendship:
+      description: How the signed-in user is related to another user.
+      type: object
+      additionalProperties: false
+      required: [userId, state]
+      properties:
+        userId:
+          $ref: '#/components/schemas/ID'
+        state:
+          $ref: '#/components/schemas/FriendshipState'
+    FriendshipList:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Friendship'
+    FriendPage:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserSummary'
+        nextCursor:
+          type: string
+    FriendRequest:
+      type: object
+      additionalProperties: false
+      required: [user, mutualFriendCount, createdAt]
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        mutualFriendCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+    FriendRequestPage:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/FriendRequest'
+        nextCursor:
+          type: string
+    FriendRequestCount:
+      type: object
+      additionalProperties: false
+      required: [count]
+      properties:
+        count:
+          type: integer
+    FriendSuggestion:
+      type: object
+      additionalProperties: false
+      required: [user, mutualFriendCount]
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        mutualFriendCount:
+          type: integer
+    FriendSuggestionList:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/FriendSuggestion'
+    UserEvent:
+      oneOf: [{$ref: '#/components/schemas/FriendshipChangedEvent'}, {$ref: '#/components/schemas/NotificationReceivedEvent'}, {$ref: '#/components/schemas/NotificationChangedEvent'}, {$ref: '#/components/schemas/AccountChangedEvent'}]
+      description: An event of the durable user stream, with its content as of delivery.
+    FriendshipChangedEvent:
+      type: object
+      additionalProperties: false
+      required: [type, friendship]
+      properties:
+        type:
+          type: string
+          enum: [friendship.changed]
+        friendship:
+          $ref: '#/components/schemas/Friendship'
     Image:
       type: object
       additionalProperties: false
@@ -1054,12 +1760,6 @@ components:
       properties:
         count:
           type: integer
-    UserEvent:
-      oneOf:
-        - $ref: '#/components/schemas/NotificationReceivedEvent'
-        - $ref: '#/components/schemas/NotificationChangedEvent'
-        - {$ref: '#/components/schemas/AccountChangedEvent'}
-      description: An event of the durable user stream, with its content as of delivery.
     NotificationReceivedEvent:
       description: A notification was created, or a repeat was added to it.
       type: object

@@ -1,5 +1,7 @@
 -- One row per pair of users, with the smaller id first.
 CREATE TABLE friendships (
+  -- The source and target of its notifications.
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
   user_a uuid NOT NULL REFERENCES users,
   user_b uuid NOT NULL REFERENCES users CHECK (user_a < user_b),
   position bigint GENERATED ALWAYS AS IDENTITY,

@@ -33,6 +33,7 @@ CREATE TABLE likes (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (feed_item_id, user_id)
 );
+CREATE INDEX likes_user_index ON likes (user_id);
 
 CREATE TABLE comments (
   id uuid PRIMARY KEY,

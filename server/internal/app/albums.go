@@ -1,7 +1,9 @@
 package app
 
-type albumsHandler struct{}
+import "floodlight/internal/albums"
+
+type albumsHandler = albums.Handler
 
 func (a *App) buildAlbums() *albumsHandler {
-	return &albumsHandler{}
+	return albums.NewHandler(albums.NewService(a.DB))
 }

@@ -1,7 +1,9 @@
 package app
 
-type feedHandler struct{}
+import "floodlight/internal/feed"
+
+type feedHandler = feed.Handler
 
 func (a *App) buildFeed() *feedHandler {
-	return &feedHandler{}
+	return feed.NewHandler(feed.NewService(a.DB))
 }

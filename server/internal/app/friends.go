@@ -1,7 +1,11 @@
 package app
 
-type friendsHandler struct{}
+import "floodlight/internal/friends"
+
+type friendsHandler = friends.Handler
 
 func (a *App) buildFriends() *friendsHandler {
-	return &friendsHandler{}
+	service := friends.NewService(a.DB)
+	service.RegisterEvents(a.hub)
+	return friends.NewHandler(service)
 }

@@ -68,3 +68,12 @@ func RemoveTopicActivity(ctx context.Context, tx *database.Tx, topicID uuid.UUID
 	}
 	return nil
 }
+
+// DeleteUserData deletes a user's forum activity. Their photo posts and comments stay.
+func DeleteUserData(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
+	_, err := tx.Exec(ctx, `DELETE FROM feed_items WHERE author_id = $1 AND type = 'forumActivity' AND NOT removed`, userID)
+	if err != nil {
+		return fmt.Errorf("delete the forum activity of %s: %w", userID, err)
+	}
+	return nil
+}
