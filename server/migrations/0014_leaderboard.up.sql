@@ -18,7 +18,7 @@ CREATE TABLE popularity_scores (
   PRIMARY KEY (user_id, week)
 -- Counting the higher scores reads only the index as long as the table is vacuumed often.
 ) WITH (autovacuum_vacuum_scale_factor = 0.01);
-CREATE INDEX popularity_scores_rank_index ON popularity_scores (week, score);
+CREATE INDEX popularity_scores_rank_index ON popularity_scores (week, score, user_id);
 
 -- Suspended and deleted users. They have no score, and what they gave counts for nobody.
 CREATE TABLE leaderboard_exclusions (
@@ -27,3 +27,12 @@ CREATE TABLE leaderboard_exclusions (
   ends_at timestamptz
 );
 CREATE INDEX leaderboard_exclusions_end_index ON leaderboard_exclusions (ends_at);
+
+-- What the scores count. It is read only to recount, never to rank.
+CREATE VIEW popularity_credits AS
+SELECT 'upvote'::text AS kind, recipient_id, user_id AS giver_id, created_at AS given_at FROM upvotes
+UNION ALL
+SELECT 'like', author_id, user_id, likes.created_at
+FROM likes JOIN feed_items ON feed_items.id = feed_item_id WHERE NOT removed
+UNION ALL
+SELECT 'friendship', user_id, friend_id, accepted_at FROM friend_pairs;

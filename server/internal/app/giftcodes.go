@@ -1,7 +1,11 @@
 package app
 
-type giftCodesHandler struct{}
+import "floodlight/internal/giftcodes"
+
+type giftCodesHandler = giftcodes.Handler
 
 func (a *App) buildGiftCodes() *giftCodesHandler {
-	return &giftCodesHandler{}
+	service := giftcodes.NewService(a.DB)
+	service.RegisterJobs(a.jobs)
+	return giftcodes.NewHandler(service)
 }

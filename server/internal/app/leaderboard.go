@@ -1,7 +1,11 @@
 package app
 
-type leaderboardHandler struct{}
+import "floodlight/internal/leaderboard"
+
+type leaderboardHandler = leaderboard.Handler
 
 func (a *App) buildLeaderboard() *leaderboardHandler {
-	return &leaderboardHandler{}
+	service := leaderboard.NewService(a.DB, a.config.LeaderboardTimeZone)
+	service.RegisterJobs(a.jobs)
+	return leaderboard.NewHandler(service)
 }

@@ -1,7 +1,9 @@
 package app
 
-type profilesHandler struct{}
+import "floodlight/internal/profiles"
+
+type profilesHandler = profiles.Handler
 
 func (a *App) buildProfiles() *profilesHandler {
-	return &profilesHandler{}
+	return profiles.NewHandler(profiles.NewService(a.DB))
 }

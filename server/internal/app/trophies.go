@@ -1,7 +1,9 @@
 package app
 
-type trophiesHandler struct{}
+import "floodlight/internal/trophies"
+
+type trophiesHandler = trophies.Handler
 
 func (a *App) buildTrophies() *trophiesHandler {
-	return &trophiesHandler{}
+	return trophies.NewHandler(a.DB)
 }

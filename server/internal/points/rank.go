@@ -1,5 +1,7 @@
 package points
 
+import "floodlight/internal/api"
+
 // MaxRankTier is the highest rank tier.
 const MaxRankTier = 16
 
@@ -15,4 +17,18 @@ func GetRankTier(total int) int {
 		tier++
 	}
 	return tier
+}
+
+// GetRankRules returns every tier and the fixed awards.
+func GetRankRules() api.RankRules {
+	rules := api.RankRules{Awards: []api.PointAward{
+		{Reason: api.PointReasonTopic, Amount: TopicAmount},
+		{Reason: api.PointReasonReply, Amount: ReplyAmount},
+		{Reason: api.PointReasonUpvote, Amount: UpvoteAmount},
+		{Reason: api.PointReasonGameWin, Amount: GameWinAmount},
+	}}
+	for tier := 1; tier <= MaxRankTier; tier++ {
+		rules.Tiers = append(rules.Tiers, api.RankTier{Tier: tier, MinPoints: GetTierThreshold(tier)})
+	}
+	return rules
 }

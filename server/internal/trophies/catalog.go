@@ -1,5 +1,12 @@
 package trophies
 
+import (
+	"slices"
+	"time"
+
+	"floodlight/internal/api"
+)
+
 // Trophy is something that a user earns once.
 type Trophy struct {
 	Code        string
@@ -22,3 +29,30 @@ var (
 	FirstWin        = Trophy{"firstWin", "Off the mark", "Win a game"}
 	TwentyFiveWins  = Trophy{"twentyFiveWins", "Serial winner", "Win 25 games"}
 )
+
+// activityTrophies is in the order in which locked trophies are listed.
+var activityTrophies = []Trophy{
+	FirstReply, FirstTopic, FirstFriend, FirstPhotoPost, FirstAlbum, FirstPoll,
+	FirstHostedRoom, FirstWin, TenUpvotes, TenFriends, HundredReplies, TwentyFiveWins,
+}
+
+// GiftTrophies come only from gift codes, and are listed only once they are awarded.
+var GiftTrophies = []Trophy{
+	{"foundingMember", "Founding member", "Here from the very first whistle"},
+	{"goldenTicket", "Golden ticket", "Found a very special gift code"},
+	{"superfan", "Superfan", "A thank-you from the Floodlight team"},
+}
+
+// FindGiftTrophy returns the gift trophy with the given code.
+func FindGiftTrophy(code string) (Trophy, bool) {
+	index := slices.IndexFunc(GiftTrophies, func(trophy Trophy) bool { return trophy.Code == code })
+	if index < 0 {
+		return Trophy{}, false
+	}
+	return GiftTrophies[index], true
+}
+
+// ToAPI returns the trophy as the contract has it. A nil awardedAt means that it is locked.
+func (t Trophy) ToAPI(awardedAt *time.Time) api.Trophy {
+	return api.Trophy{Code: t.Code, Name: t.Name, Description: t.Description, AwardedAt: awardedAt}
+}
