@@ -29,7 +29,7 @@ func ListTrophies(ctx context.Context, q database.Querier, viewerID, userID uuid
 	var awarded, locked []api.Trophy
 	for _, trophy := range slices.Concat(activityTrophies, GiftTrophies) {
 		if awardedAt, isAwarded := awardTimes[trophy.Code]; isAwarded {
-			awarded = append(awarded, trophy.ToAPI(&awardedAt))
+			awarded = append(awarded, trophy.ToAPI(new(awardedAt.UTC())))
 		} else if slices.Contains(activityTrophies, trophy) {
 			locked = append(locked, trophy.ToAPI(nil))
 		}
