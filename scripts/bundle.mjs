@@ -7,6 +7,7 @@ const outputDirectory = 'build/bundle';
 const platforms = ['android', 'ios'];
 const maxBytecodeSize = 7_000_000;
 const forbiddenSource = /^(dev|e2e|test)\/|node_modules\/(react-native-web|react-dom)\//;
+const hermesReleaseFlags = ['-O', '-output-source-map'];
 const hermesDirectories = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
 const hermesCompiler = `node_modules/hermes-compiler/hermesc/${hermesDirectories[process.platform]}/hermesc`;
 
@@ -27,6 +28,7 @@ function createBundle(platform, bundlePath) {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${bundlePath}-assets`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
 }
@@ -46,7 +48,14 @@ function checkSources(bundlePath) {
 
 function compileBytecode(bundlePath) {
   const bytecodePath = `${bundlePath}.hbc`;
-  runCommand(hermesCompiler, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  runCommand(hermesCompiler, [
+    ...hermesReleaseFlags,
+    '-w',
+    '-emit-binary',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
   const { size } = statSync(bytecodePath);
   if (size > maxBytecodeSize) {
     throw new Error(`${bytecodePath} has ${size} bytes, expected at most ${maxBytecodeSize}.`);

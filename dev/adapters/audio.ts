@@ -69,5 +69,8 @@ export const permissions: Permissions = {
       },
       () => false,
     ),
-  openSettings: () => Promise.resolve('Allow access in the site settings.').then(window.alert),
+  openSettings() {
+    window.alert('Allow access in the site settings of your browser.');
+    return Promise.resolve();
+  },
 };

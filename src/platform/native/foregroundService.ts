@@ -5,6 +5,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { AudioSessionNotice } from '../audio';
+import { createTaskQueue } from '../createTaskQueue';
 import { prepareNotification } from './prepareNotification';
 
 const { FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK, FOREGROUND_SERVICE_TYPE_MICROPHONE } =
@@ -43,11 +44,7 @@ export function createForegroundService(): ForegroundService {
   }
 
   // Operations run in call order, or a stop could overtake a start and leave the service running.
-  let lastOperation = Promise.resolve();
-  function enqueue(operation: () => Promise<void>): Promise<void> {
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  }
+  const enqueue = createTaskQueue();
 
   return {
     start: (notice) =>

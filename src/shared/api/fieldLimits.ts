@@ -20,7 +20,8 @@ export const fieldLimits = {
   roomTitle: { min: 1, max: 80 },
   roomLeadTimeMinutes: { min: 10 },
   roomSpeakers: { max: 10 },
-  roomChatText: { max: 500 },
+  roomChatText: { max: 300 },
+  roomHandSubject: { max: 80 },
   reportNote: { max: 500 },
 } as const;
 

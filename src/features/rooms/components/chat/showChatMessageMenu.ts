@@ -1,0 +1,36 @@
+import { t } from 'i18next';
+import { getPlatform } from '../../../../platform/platform';
+import { showMenu } from '../../../../shared/components/sheet/showMenu';
+import { showErrorToast, showToast } from '../../../../shared/components/toast/toastStore';
+import { getDisplayName } from '../../../../shared/format/users';
+import { deleteChatMessage } from '../../services/chat';
+import { selectCanModerate, useRoomStore } from '../../store/roomStore';
+import type { RoomChatMessage } from '../../types';
+import { createHostToolItem } from '../participants/showParticipantMenu';
+
+export function showChatMessageMenu(roomId: string, { id, author, text }: RoomChatMessage): void {
+  const state = useRoomStore.getState();
+  const isOwn = author.id === state.ownUserId;
+  const canModerateAuthor = selectCanModerate(state) && !isOwn && author.id !== state.room?.host.id;
+
+  function copyMessage() {
+    getPlatform()
+      .clipboard.copyText(text)
+      .then(() => showToast(t('rooms:chat.copied')), showErrorToast);
+  }
+
+  showMenu({
+    title: getDisplayName(author),
+    subtitle: text,
+    items: [
+      { label: t('common:actions.copy'), icon: 'copy-outline', onPress: copyMessage },
+      (isOwn || canModerateAuthor) && {
+        label: t('rooms:chat.delete'),
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: () => void deleteChatMessage(roomId, id).catch(showErrorToast),
+      },
+      canModerateAuthor && createHostToolItem(roomId, author, 'remove'),
+    ],
+  });
+}

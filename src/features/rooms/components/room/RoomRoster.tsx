@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { Text } from '../../../../shared/components/Text';
+import { filterVisibleUserIds, useRoomStore } from '../../store/roomStore';
+import { emptyRoster, listListeners } from '../../store/roster';
+import type { Room } from '../../types';
+import { CallInCard } from '../hands/CallInCard';
+import { HandQueueCard } from '../hands/HandQueueCard';
+import { ListenerTile } from '../participants/ListenerTile';
+import { SpeakerGrid } from '../participants/SpeakerGrid';
+import { RosterSkeleton } from './RoomSkeleton';
+import { RoomTitle } from './RoomTitle';
+
+const listenerColumnCount = 6;
+const listPadding = 12;
+
+function ListenerHeading() {
+  const { t } = useTranslation('rooms');
+  const count = useRoomStore((state) => listListeners(state.roster).length);
+  return (
+    <View className="gap-2.5">
+      <Text role="heading" variant="sectionLabel">
+        {t('room.listeners', { count })}
+      </Text>
+      {count === 0 && (
+        <Text variant="bodySmall" color="textTertiary">
+          {t('room.noListeners')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function RosterHeader({ room }: { room: Room }) {
+  const isLoaded = useRoomStore((state) => state.roster !== emptyRoster);
+  return (
+    <View className="gap-4 px-2 pb-1">
+      <RoomTitle room={room} />
+      {isLoaded ? (
+        <>
+          <SpeakerGrid roomId={room.id} />
+          <CallInCard roomId={room.id} />
+          <HandQueueCard roomId={room.id} />
+          <ListenerHeading />
+        </>
+      ) : (
+        <RosterSkeleton />
+      )}
+    </View>
+  );
+}
+
+/** The scrolling body of a live room. Each tile subscribes to its own participant. */
+export function RoomRoster({ room }: { room: Room }) {
+  const listenerIds = useRoomStore(
+    useShallow((state) =>
+      filterVisibleUserIds(
+        state,
+        listListeners(state.roster).map(({ user }) => user.id),
+      ),
+    ),
+  );
+
+  return (
+    <FlashList
+      data={listenerIds}
+      numColumns={listenerColumnCount}
+      keyExtractor={(userId) => userId}
+      renderItem={({ item }) => <ListenerTile roomId={room.id} userId={item} />}
+      ListHeaderComponent={<RosterHeader room={room} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: listPadding, paddingBottom: listPadding }}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../../shared/components/Card';
+import { BottomBar } from '../../../../shared/components/layout/BottomBar';
+import { DetailHeader } from '../../../../shared/components/layout/DetailHeader';
+import { Screen } from '../../../../shared/components/layout/Screen';
+import { ScrollContent } from '../../../../shared/components/layout/ScrollContent';
+import { EmptyState } from '../../../../shared/components/states/EmptyState';
+import { OfflineNotice } from '../../../../shared/components/states/OfflineState';
+import { useAccountId } from '../../../../shared/session/sessionStore';
+import type { Room } from '../../types';
+import { HostRow } from '../list/HostRow';
+import { ScheduledRoomActions } from '../list/ScheduledRoomActions';
+import { RoomBackdrop } from './RoomBackdrop';
+import { RoomHeaderActions } from './RoomHeaderActions';
+import { RoomTitle } from './RoomTitle';
+
+export function ScheduledRoom({ room }: { room: Room }) {
+  const { t } = useTranslation('rooms');
+  const navigation = useNavigation();
+  const isHost = useAccountId() === room.host.id;
+
+  return (
+    <Screen
+      header={
+        <>
+          <RoomBackdrop />
+          <DetailHeader actions={<RoomHeaderActions room={room} />} />
+        </>
+      }
+      footer={
+        <BottomBar>
+          <ScheduledRoomActions room={room} size="large" onDeleted={() => navigation.goBack()} />
+        </BottomBar>
+      }
+    >
+      <OfflineNotice />
+      <ScrollContent className="gap-4">
+        <RoomTitle room={room} />
+        <Card>
+          <HostRow room={room} />
+        </Card>
+        <EmptyState
+          isCompact
+          icon="mic-outline"
+          title={t('scheduled.notStarted')}
+          message={t(isHost ? 'scheduled.hostHint' : 'scheduled.hint')}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

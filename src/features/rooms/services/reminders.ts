@@ -1,0 +1,79 @@
+import { t } from 'i18next';
+import { createTaskQueue } from '../../../platform/createTaskQueue';
+import { getPlatform } from '../../../platform/platform';
+import { api } from '../../../shared/api/client';
+import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
+import type { Room } from '../types';
+import { updateCachedRoom } from './roomQueries';
+import { listRooms } from './rooms';
+
+const enqueue = createTaskQueue();
+
+/** Its keys are the ids of the rooms that have a local notification on this device. */
+export const openReminderStore = () => getPlatform().storage.openStore('roomReminders');
+
+const getNotificationId = (roomId: string) => `room-due-${roomId}`;
+
+async function scheduleNotification({ id, title, scheduledAt }: Room): Promise<void> {
+  const date = new Date(scheduledAt ?? 0);
+  if (date.getTime() > Date.now()) {
+    await openReminderStore().setItem(id, '');
+    const body = t('rooms:reminder.dueBody');
+    const notification = { id: getNotificationId(id), title, body, targetRoute: `/rooms/${id}` };
+    await getPlatform().notifications.schedule(notification, date);
+  }
+}
+
+async function cancelNotification(roomId: string): Promise<void> {
+  await getPlatform().notifications.cancel(getNotificationId(roomId));
+  await openReminderStore().removeItem(roomId);
+}
+
+/** Makes the local notifications match the server's reminders, which any device can change. */
+export function synchronizeReminders(): Promise<void> {
+  return enqueue(async () => {
+    const rooms: Room[] = [];
+    let cursor: string | undefined;
+    do {
+      const page = await listRooms({ state: 'scheduled', withReminder: true }, cursor);
+      rooms.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+
+    const storedIds = await openReminderStore().getAllKeys();
+    const obsoleteIds = storedIds.filter((id) => !rooms.some((room) => room.id === id));
+    await Promise.all([...obsoleteIds.map(cancelNotification), ...rooms.map(scheduleNotification)]);
+  });
+}
+
+async function addReminder(room: Room): Promise<void> {
+  await api.put('/rooms/{roomId}/reminder', { path: { roomId: room.id } });
+  const { notifications, permissions } = getPlatform();
+  if (await notifications.requestPermission()) {
+    await scheduleNotification(room);
+    showToast(t('rooms:reminder.added'));
+  } else {
+    const onPress = () => void permissions.openSettings();
+    const action = { label: t('rooms:reminder.settings'), onPress };
+    showToast(t('rooms:reminder.addedWithoutAlerts'), { tone: 'info', action });
+  }
+}
+
+async function removeReminder(room: Room): Promise<void> {
+  await api.delete('/rooms/{roomId}/reminder', { path: { roomId: room.id } });
+  await cancelNotification(room.id);
+}
+
+/** Shows the new state at once, and restores the old one if the request fails. */
+export async function toggleReminder(room: Room): Promise<void> {
+  const showReminder = (hasReminder: boolean, reminderCount: number) =>
+    updateCachedRoom(room.id, (cached) => ({ ...cached, hasReminder, reminderCount }));
+
+  showReminder(!room.hasReminder, room.reminderCount + (room.hasReminder ? -1 : 1));
+  try {
+    await enqueue(() => (room.hasReminder ? removeReminder(room) : addReminder(room)));
+  } catch (error) {
+    showReminder(room.hasReminder, room.reminderCount);
+    showErrorToast(error);
+  }
+}
