@@ -587,6 +587,133 @@ paths:
                 format: binary
         default:
           $ref: '#/components/responses/Error'
+  /conversations:
+    get:
+      operationId: listConversations
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Conversations, by latest message.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConversationPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /conversations/unread-count:
+    get:
+      operationId: getUnreadMessageCount
+      responses:
+        '200':
+          description: The number of unread messages in all conversations.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+        default:
+          $ref: '#/components/responses/Error'
+  /conversations/{userId}:
+    get:
+      operationId: getThread
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+      responses:
+        '200':
+          description: The peer, and the conversation if a message has been sent.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+        default:
+          $ref: '#/components/responses/Error'
+  /conversations/{userId}/messages:
+    get:
+      operationId: listMessages
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Messages, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: sendMessage
+      description: Refused with `recipientUnavailable` after a block or the recipient's deletion.
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendMessageRequest'
+      responses:
+        '201':
+          description: The stored message.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+        default:
+          $ref: '#/components/responses/Error'
+  /conversations/{userId}/read:
+    put:
+      operationId: markConversationRead
+      description: Advances the read position, which never moves back.
+      parameters:
+        - $ref: '#/components/parameters/UserID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkConversationReadRequest'
+      responses:
+        '204':
+          description: The messages up to the position are read.
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{messageId}:
+    patch:
+      operationId: editMessage
+      parameters:
+        - $ref: '#/components/parameters/MessageID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EditMessageRequest'
+      responses:
+        '200':
+          description: The edited message.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteMessage
+      parameters:
+        - $ref: '#/components/parameters/MessageID'
+      responses:
+        '200':
+          description: The message without its text and image.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+        default:
+          $ref: '#/components/responses/Error'
   /notifications:
     get:
       operationId: listNotifications
@@ -1289,6 +1416,12 @@ components:
       required: true
       schema:
         $ref: '#/components/schemas/ID'
+    MessageID:
+      name: messageId
+      in: path
+      required: true
+      schema:
+        $ref: '#/components/schemas/ID'
     RoomID:
       name: roomId
       in: path
@@ -1364,6 +1497,8 @@ components:
         - imageFormatUnsupported
         - imageCorrupt
         - imageUnavailable
+        - messageEmpty
+        - recipientUnavailable
         - scheduleTooSoon
         - scheduleTooLate
         - tooManyRooms
@@ -1810,7 +1945,7 @@ components:
           items:
             $ref: '#/components/schemas/FriendSuggestion'
     UserEvent:
-      oneOf: [{$ref: '#/components/schemas/FriendshipChangedEvent'}, {$ref: '#/components/schemas/NotificationReceivedEvent'}, {$ref: '#/components/schemas/NotificationChangedEvent'}, {$ref: '#/components/schemas/AccountChangedEvent'}]
+      oneOf: [{$ref: '#/components/schemas/FriendshipChangedEvent'}, {$ref: '#/components/schemas/MessageChangedEvent'}, {$ref: '#/components/schemas/ConversationChangedEvent'}, {$ref: '#/components/schemas/NotificationReceivedEvent'}, {$ref: '#/components/schemas/NotificationChangedEvent'}, {$ref: '#/components/schemas/AccountChangedEvent'}]
       description: An event of the durable user stream, with its content as of delivery.
     FriendshipChangedEvent:
       type: object
@@ -1916,6 +2051,162 @@ components:
         isPrivate:
           type: boolean
           description: Whether both URLs need the bearer token.
+    Message:
+      description: A deleted message keeps its position, with empty text and no image.
+      type: object
+      additionalProperties: false
+      required: [id, conversationId, senderId, sequenceNumber, text, createdAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        conversationId:
+          $ref: '#/components/schemas/ID'
+        senderId:
+          $ref: '#/components/schemas/ID'
+        sequenceNumber:
+          type: integer
+        text:
+          type: string
+        image:
+          $ref: '#/components/schemas/Image'
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+        deletedAt:
+          type: string
+          format: date-time
+    MessagePage:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        nextCursor:
+          type: string
+    Conversation:
+      description: A conversation as one of its two members sees it.
+      type: object
+      additionalProperties: false
+      required: [id, memberIds, peer, lastMessageAt, unreadCount, peerReadSequenceNumber]
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        memberIds:
+          type: array
+          minItems: 2
+          maxItems: 2
+          items:
+            $ref: '#/components/schemas/ID'
+        peer:
+          $ref: '#/components/schemas/UserSummary'
+        lastMessage:
+          $ref: '#/components/schemas/Message'
+        lastMessageAt:
+          type: string
+          format: date-time
+        unreadCount:
+          type: integer
+        peerReadSequenceNumber:
+          type: integer
+    ConversationPage:
+      type: object
+      additionalProperties: false
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Conversation'
+        nextCursor:
+          type: string
+    Thread:
+      type: object
+      additionalProperties: false
+      required: [peer]
+      properties:
+        peer:
+          $ref: '#/components/schemas/UserSummary'
+        conversation:
+          $ref: '#/components/schemas/Conversation'
+    SendMessageRequest:
+      description: A message needs text, an image or both.
+      type: object
+      required: [id, text]
+      properties:
+        id:
+          $ref: '#/components/schemas/ID'
+        text:
+          type: string
+          maxLength: 2000
+          x-oapi-codegen-extra-tags:
+            validate: 'max=2000'
+        imageId:
+          $ref: '#/components/schemas/ID'
+    EditMessageRequest:
+      type: object
+      required: [text]
+      properties:
+        text:
+          type: string
+          description: May be empty only if the message has an image.
+          maxLength: 2000
+          x-oapi-codegen-extra-tags:
+            validate: 'max=2000'
+    MarkConversationReadRequest:
+      type: object
+      required: [sequenceNumber]
+      properties:
+        sequenceNumber:
+          type: integer
+          minimum: 1
+          maximum: 2147483647
+          x-oapi-codegen-extra-tags:
+            validate: 'min=1,max=2147483647'
+    MessageChangedEvent:
+      description: A message was sent, edited or deleted. Both members receive it.
+      type: object
+      additionalProperties: false
+      required: [type, message, conversation]
+      properties:
+        type:
+          type: string
+          enum: [message.changed]
+        message:
+          $ref: '#/components/schemas/Message'
+        conversation:
+          $ref: '#/components/schemas/Conversation'
+    ConversationChangedEvent:
+      description: A read position moved, or the peer's account and messages were deleted.
+      type: object
+      additionalProperties: false
+      required: [type, conversation]
+      properties:
+        type:
+          type: string
+          enum: [conversation.changed]
+        conversation:
+          $ref: '#/components/schemas/Conversation'
+    ClientMessage:
+      oneOf: [{$ref: '#/components/schemas/TypingMessage'}, {$ref: '#/components/schemas/AuthenticateMessage'}, {$ref: '#/components/schemas/PingMessage'}, {$ref: '#/components/schemas/SubscribeMessage'}, {$ref: '#/components/schemas/UnsubscribeMessage'}, {$ref: '#/components/schemas/RoomOfferMessage'}, {$ref: '#/components/schemas/RoomReactMessage'}]
+    ServerMessage:
+      oneOf: [{$ref: '#/components/schemas/TypingMessage'}, {$ref: '#/components/schemas/ReadyMessage'}, {$ref: '#/components/schemas/PongMessage'}, {$ref: '#/components/schemas/EventMessage'}, {$ref: '#/components/schemas/FailureMessage'}, {$ref: '#/components/schemas/RoomSnapshotMessage'}, {$ref: '#/components/schemas/RoomChangedMessage'}, {$ref: '#/components/schemas/RoomLeftMessage'}, {$ref: '#/components/schemas/RoomActiveSpeakersMessage'}, {$ref: '#/components/schemas/RoomReactionsMessage'}, {$ref: '#/components/schemas/RoomChatUpdateMessage'}, {$ref: '#/components/schemas/RoomAnswerMessage'}, {$ref: '#/components/schemas/RoomOfferFailedMessage'}]
+    TypingMessage:
+      description: From a client, the user is typing to the peer. From the server, the peer is typing.
+      type: object
+      additionalProperties: false
+      required: [type, peerId]
+      properties:
+        type:
+          type: string
+          enum: [conversation.typing]
+        peerId:
+          $ref: '#/components/schemas/ID'
     NotificationType:
       type: string
       enum:
@@ -2208,28 +2499,6 @@ components:
           $ref: '#/components/schemas/PointReason'
         amount:
           type: integer
-    ClientMessage:
-      oneOf:
-        - $ref: '#/components/schemas/AuthenticateMessage'
-        - $ref: '#/components/schemas/PingMessage'
-        - $ref: '#/components/schemas/SubscribeMessage'
-        - $ref: '#/components/schemas/UnsubscribeMessage'
-        - $ref: '#/components/schemas/RoomOfferMessage'
-        - $ref: '#/components/schemas/RoomReactMessage'
-    ServerMessage:
-      oneOf:
-        - $ref: '#/components/schemas/ReadyMessage'
-        - $ref: '#/components/schemas/PongMessage'
-        - $ref: '#/components/schemas/EventMessage'
-        - $ref: '#/components/schemas/FailureMessage'
-        - $ref: '#/components/schemas/RoomSnapshotMessage'
-        - $ref: '#/components/schemas/RoomChangedMessage'
-        - $ref: '#/components/schemas/RoomLeftMessage'
-        - $ref: '#/components/schemas/RoomActiveSpeakersMessage'
-        - $ref: '#/components/schemas/RoomReactionsMessage'
-        - $ref: '#/components/schemas/RoomChatUpdateMessage'
-        - $ref: '#/components/schemas/RoomAnswerMessage'
-        - $ref: '#/components/schemas/RoomOfferFailedMessage'
     ChannelKind:
       type: string
       enum: [room, topic]

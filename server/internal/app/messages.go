@@ -1,7 +1,11 @@
 package app
 
-type messagesHandler struct{}
+import "floodlight/internal/messages"
+
+type messagesHandler = messages.Handler
 
 func (a *App) buildMessages() *messagesHandler {
-	return &messagesHandler{}
+	service := messages.NewService(a.DB)
+	service.RegisterRealtime(a.hub)
+	return messages.NewHandler(service)
 }

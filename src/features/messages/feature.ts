@@ -1,12 +1,28 @@
-import { UnavailableScreen } from '../../shared/components/states/UnavailableState';
 import type { Feature } from '../../shared/navigation/types';
+import { onServerMessage, onUserEvent } from '../../shared/realtime/listeners';
+import { onSessionEnd } from '../../shared/session/session';
+import { ConversationScreen } from './screens/ConversationScreen';
+import { NewMessageScreen } from './screens/NewMessageScreen';
+import { applyConversationEvent, applyMessageEvent } from './services/messageCache';
+import { sendMessageWrite } from './services/sendMessageWrite';
+import { clearTypingPeers, markPeerTyping, markSenderIdle } from './store/typingStore';
 
 export interface MessagesParamList {
   Conversation: { userId: string };
+  NewMessage: undefined;
 }
 
 export const messagesFeature: Feature<MessagesParamList> = {
   routes: {
-    Conversation: { component: UnavailableScreen, path: 'messages/:userId' },
+    Conversation: { component: ConversationScreen, path: 'messages/:userId' },
+    NewMessage: { component: NewMessageScreen },
   },
+  writeTypes: [sendMessageWrite],
+  start: () => [
+    onUserEvent('message.changed', applyMessageEvent),
+    onUserEvent('message.changed', markSenderIdle),
+    onUserEvent('conversation.changed', applyConversationEvent),
+    onServerMessage('conversation.typing', markPeerTyping),
+    onSessionEnd(clearTypingPeers),
+  ],
 };

@@ -1,20 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { FloatingButton } from '../../../shared/components/FloatingButton';
 import { Screen } from '../../../shared/components/layout/Screen';
-import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
 import { TabHeader } from '../../../shared/components/layout/TabHeader';
+import { PagedList } from '../../../shared/components/lists/PagedList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
+import { ConversationListSkeleton } from '../components/MessageSkeletons';
+import { ConversationRow } from '../components/ConversationRow';
+import { useConversations } from '../hooks/useConversations';
 
 export function MessagesScreen() {
   const { t } = useTranslation('messages');
+  const navigation = useNavigation();
+  const { query, conversations } = useConversations();
+  const openNewMessage = () => navigation.navigate('NewMessage');
+
   return (
     <Screen header={<TabHeader title={t('title')} />}>
-      <ScrollContent>
-        <EmptyState
-          icon="chatbubbles-outline"
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
-      </ScrollContent>
+      <PagedList
+        query={query}
+        items={conversations}
+        keyExtractor={(conversation) => conversation.id}
+        renderItem={({ item }) => <ConversationRow conversation={item} />}
+        gap={10}
+        hasFloatingButton
+        skeleton={<ConversationListSkeleton />}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ label: t('empty.action'), onPress: openNewMessage }}
+          />
+        }
+      />
+      <FloatingButton label={t('newMessage')} onPress={openNewMessage} />
     </Screen>
   );
 }

@@ -1,0 +1,74 @@
+import type { InfiniteData } from '@tanstack/react-query';
+import {
+  prependPagedItem,
+  updateCachedData,
+  updatePagedItem,
+  updatePagedItems,
+} from '../../../shared/api/cacheUpdates';
+import { queryClient } from '../../../shared/api/queryClient';
+import type { Schema } from '../../../shared/api/schema';
+
+type Message = Schema<'Message'>;
+type MessagePage = Schema<'MessagePage'>;
+type Conversation = Schema<'Conversation'>;
+
+export const messageKeys = {
+  conversations: ['conversations'],
+  unreadCount: ['unreadMessageCount'],
+  thread: (peerId: string) => ['thread', peerId],
+  messages: (peerId: string) => ['messages', peerId],
+};
+
+export function findCachedConversation(peerId: string): Conversation | undefined {
+  return queryClient
+    .getQueryData<InfiniteData<Schema<'ConversationPage'>>>(messageKeys.conversations)
+    ?.pages.flatMap((page) => page.items)
+    .find((conversation) => conversation.peer.id === peerId);
+}
+
+/** A message that is older than the newest page belongs to a page that is loaded on scroll. */
+function insertIntoNewestPage(page: MessagePage, message: Message): MessagePage {
+  const oldestSequenceNumber = page.items.at(-1)?.sequenceNumber ?? 0;
+  if (page.nextCursor && message.sequenceNumber < oldestSequenceNumber) {
+    return page;
+  }
+  const items = [message, ...page.items.filter(({ id }) => id !== message.id)];
+  items.sort((first, second) => second.sequenceNumber - first.sequenceNumber);
+  return { ...page, items };
+}
+
+/** Adds or replaces a message. A response and an event may both report it, in either order. */
+export function applyMessage(peerId: string, message: Message): void {
+  updatePagedItem<Message>(messageKeys.messages(peerId), message.id, () => message);
+  updateCachedData<InfiniteData<MessagePage>>(messageKeys.messages(peerId), (data) => ({
+    ...data,
+    pages: data.pages.map((page, index) =>
+      index === 0 ? insertIntoNewestPage(page, message) : page,
+    ),
+  }));
+}
+
+/** The conversation list sorts its items, so the index in the cache does not matter. */
+function applyConversation(conversation: Conversation): void {
+  const { peer } = conversation;
+  if (findCachedConversation(peer.id)?.unreadCount !== conversation.unreadCount) {
+    void queryClient.invalidateQueries({ queryKey: messageKeys.unreadCount });
+  }
+  updateCachedData<Schema<'Thread'>>(messageKeys.thread(peer.id), () => ({ peer, conversation }));
+  prependPagedItem(messageKeys.conversations, conversation);
+}
+
+export function applyMessageEvent({ message, conversation }: Schema<'MessageChangedEvent'>): void {
+  applyMessage(conversation.peer.id, message);
+  applyConversation(conversation);
+}
+
+export function applyConversationEvent({ conversation }: Schema<'ConversationChangedEvent'>): void {
+  applyConversation(conversation);
+  const { peer } = conversation;
+  if (peer.isDeleted) {
+    updatePagedItems<Message>(messageKeys.messages(peer.id), (items) =>
+      items.filter(({ senderId }) => senderId !== peer.id),
+    );
+  }
+}

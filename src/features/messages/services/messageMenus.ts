@@ -1,0 +1,72 @@
+import { t } from 'i18next';
+import { getPlatform } from '../../../platform/platform';
+import type { Schema } from '../../../shared/api/schema';
+import { confirmAction } from '../../../shared/components/sheet/confirmAction';
+import { type MenuItem, showMenu } from '../../../shared/components/sheet/showMenu';
+import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
+import { confirmDiscardWrite } from '../../../shared/offline/confirmDiscardWrite';
+import { startMessageEdit } from '../store/messageDraft';
+import { applyMessage } from './messageCache';
+import { deleteMessage } from './messagesApi';
+import type { QueuedMessage } from './sendMessageWrite';
+
+async function copyText(text: string): Promise<void> {
+  await getPlatform().clipboard.copyText(text);
+  showToast(t('messages:message.copied'));
+}
+
+async function confirmDeletion(peerId: string, messageId: string): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: t('messages:message.deleteTitle'),
+    message: t('messages:message.deleteMessage'),
+    confirmLabel: t('common:actions.delete'),
+    isDestructive: true,
+  });
+  if (isConfirmed) {
+    applyMessage(peerId, await deleteMessage(messageId));
+  }
+}
+
+function showMessageMenu(text: string, items: MenuItem[]): void {
+  getPlatform().haptics.playEffect('selection');
+  showMenu({
+    items: [
+      text !== '' && {
+        label: t('common:actions.copy'),
+        icon: 'copy-outline',
+        onPress: () => void copyText(text).catch(showErrorToast),
+      },
+      ...items,
+    ],
+  });
+}
+
+export function showSentMessageMenu(message: Schema<'Message'>, peer: Schema<'UserSummary'>): void {
+  if (message.senderId === peer.id) {
+    showMessageMenu(message.text, []);
+    return;
+  }
+  const editItem: MenuItem = {
+    label: t('common:actions.edit'),
+    icon: 'pencil-outline',
+    onPress: () => startMessageEdit(peer.id, message),
+  };
+  const deleteItem: MenuItem = {
+    label: t('common:actions.delete'),
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: () => void confirmDeletion(peer.id, message.id).catch(showErrorToast),
+  };
+  showMessageMenu(message.text, peer.isDeleted ? [deleteItem] : [editItem, deleteItem]);
+}
+
+export function showQueuedMessageMenu(write: QueuedMessage): void {
+  showMessageMenu(write.payload.text, [
+    {
+      label: t('common:actions.discard'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => void confirmDiscardWrite(write.id),
+    },
+  ]);
+}

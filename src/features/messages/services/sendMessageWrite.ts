@@ -1,0 +1,18 @@
+import type { Schema } from '../../../shared/api/schema';
+import type { QueuedWrite, WriteType } from '../../../shared/offline/writeType';
+import { applyMessage } from './messageCache';
+import { sendMessage } from './messagesApi';
+
+interface MessagePayload {
+  peerId: string;
+  text: string;
+}
+
+export type QueuedMessage = QueuedWrite<MessagePayload>;
+
+export const sendMessageWrite: WriteType<MessagePayload, Schema<'Message'>> = {
+  name: 'message',
+  send: ({ id, payload, photos }) =>
+    sendMessage(payload.peerId, { id, text: payload.text, imageId: photos[0]?.id }),
+  onSuccess: (message, { payload }) => applyMessage(payload.peerId, message),
+};

@@ -1,0 +1,22 @@
+import { useMutation } from '@tanstack/react-query';
+import { usePagedQuery } from '../../../shared/api/usePagedQuery';
+import { showErrorToast } from '../../../shared/components/toast/toastStore';
+import { applyAllRead, notificationKeys } from '../services/notificationCache';
+import { listNotifications, markAllNotificationsRead } from '../services/notificationsApi';
+
+export function useNotifications() {
+  return usePagedQuery({
+    queryKey: notificationKeys.list,
+    fetchPage: listNotifications,
+    isPersisted: true,
+  });
+}
+
+/** Show everything as read while the mutation is pending: the cache changes only on success. */
+export function useMarkAllRead() {
+  return useMutation({
+    mutationFn: markAllNotificationsRead,
+    onSuccess: applyAllRead,
+    onError: showErrorToast,
+  });
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../../shared/components/IconButton';
+import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
+import { Screen } from '../../../shared/components/layout/Screen';
+import { PagedList } from '../../../shared/components/lists/PagedList';
+import { EmptyState } from '../../../shared/components/states/EmptyState';
+import { UserListSkeleton } from '../../../shared/components/states/Skeleton';
+import { useNow } from '../../../shared/hooks/useNow';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { AlertPermissionCard } from '../components/AlertPermissionCard';
+import { NotificationRow } from '../components/NotificationRow';
+import { useMarkAllRead, useNotifications } from '../hooks/useNotifications';
+import { useUnreadNotificationCount } from '../hooks/useUnreadNotificationCount';
+
+export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
+  const { t } = useTranslation('notifications');
+  const query = useNotifications();
+  const unreadCount = useUnreadNotificationCount();
+  const markAllRead = useMarkAllRead();
+  const now = useNow(60_000);
+  const hasUnread = unreadCount > 0 && !markAllRead.isPending;
+
+  const header = (
+    <DetailHeader
+      title={t('title')}
+      subtitle={hasUnread ? t('unreadCount', { count: unreadCount }) : undefined}
+      actions={
+        <>
+          {hasUnread && (
+            <IconButton
+              icon="checkmark-done"
+              label={t('markAllRead')}
+              onPress={() => markAllRead.mutate()}
+            />
+          )}
+          <IconButton
+            icon="options-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        </>
+      }
+    />
+  );
+
+  return (
+    <Screen header={header}>
+      <PagedList
+        query={query}
+        items={query.data}
+        keyExtractor={(notification) => notification.id}
+        renderItem={({ item }) => (
+          <NotificationRow
+            notification={item}
+            isUnread={!item.read && !markAllRead.isPending}
+            now={now}
+          />
+        )}
+        gap={6}
+        ListHeaderComponent={AlertPermissionCard}
+        skeleton={
+          <View className="p-3">
+            <UserListSkeleton />
+          </View>
+        }
+        empty={
+          <EmptyState
+            icon="notifications-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
