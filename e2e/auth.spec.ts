@@ -104,6 +104,17 @@ test('profile setup stores the chosen avatar', async ({ page }) => {
   expect((await getAccount(page)).avatarUrl).toMatch(/^\/media\//);
 });
 
+for (const [kind, phone, expected] of [
+  ['temporary', '+447400100019', /You can sign in again on \d+ \w+ \d{4}/],
+  ['permanent', '+447400100020', /suspended your account permanently/],
+] as const) {
+  test(`a ${kind} suspension is shown after the correct code`, async ({ page }) => {
+    await signIn(page, phone);
+
+    await expect(page.getByText(expected)).toBeVisible();
+  });
+}
+
 test('a link that arrives while signed out opens after sign-in, above Home', async ({ page }) => {
   const { user } = await createUser();
   await openLink(page, '/rules');

@@ -43,7 +43,7 @@ export function AvatarPicker({ user, photo, onChange, onRetryUpload }: AvatarPic
             <UploadOverlay photoId={photo.id} onRetry={onRetryUpload} />
           </View>
         )}
-        <View className="absolute -bottom-1.5 -right-4 rounded-full bg-background p-[3px]">
+        <View className="absolute -bottom-2 -right-6 rounded-full bg-background p-[3px]">
           <IconButton
             variant="primary"
             icon="camera"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { Text } from '../../../shared/components/Text';
+import { colors } from '../../../shared/theme/tokens';
 import { codeLength } from '../smsCode';
 
 interface CodeCellsProps {
@@ -29,6 +30,7 @@ export function CodeCells({ code, onChangeText, isRefused, isDisabled }: CodeCel
       textContentType="oneTimeCode"
       value={code}
       onChangeText={onChangeText}
+      textInputStyle={{ color: colors.transparent }}
       rootStyle={{ gap: 8, opacity: isDisabled ? 0.6 : 1 }}
       renderCell={({ index, symbol, isFocused }) => (
         <View

@@ -24,7 +24,7 @@ export function UsernameField({ control, onSubmit }: UsernameFieldProps) {
       name="username"
       label={t('setup.username')}
       autoCapitalize="none"
-      autoComplete="username-new"
+      autoComplete="off"
       autoCorrect={false}
       enterKeyHint="done"
       onSubmitEditing={onSubmit}

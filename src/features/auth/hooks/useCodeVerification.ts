@@ -27,7 +27,7 @@ export function useCodeVerification({
   const [resendAt, setResendAt] = useState(request.resendAt);
 
   function postponeResend(error: unknown) {
-    if (hasErrorCode(error, 'codeLocked', 'codeHourlyLimit')) {
+    if (error instanceof ApiError && error.details.retryAfterSeconds !== undefined) {
       setResendAt(getDeadline(error.details.retryAfterSeconds));
     }
   }
