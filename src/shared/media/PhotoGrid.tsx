@@ -46,13 +46,14 @@ function getLayout(photos: readonly Photo[], firstPhoto: Photo): GridLayout {
 interface PhotoGridProps {
   /** 1 to 6 photos. The grid takes its parent's width, and its height is known before loading. */
   photos: readonly Photo[];
+  /** Replaces the default action, which opens the viewer. */
+  onPress?: () => void;
   onLongPress?: () => void;
   /** For the local photos of a queued write, which then show their upload state. */
   onRetryUpload?: () => void;
 }
 
-/** A tap on a photo opens the viewer. */
-export function PhotoGrid({ photos, onLongPress, onRetryUpload }: PhotoGridProps) {
+export function PhotoGrid({ photos, onPress, onLongPress, onRetryUpload }: PhotoGridProps) {
   const { t } = useTranslation('media');
   const [viewedPhotoId, setViewedPhotoId] = useState<string>();
   const viewedIndex = photos.findIndex((photo) => photo.id === viewedPhotoId);
@@ -66,7 +67,7 @@ export function PhotoGrid({ photos, onLongPress, onRetryUpload }: PhotoGridProps
       <Pressable
         role="button"
         aria-label={t('photo', { number: index + 1, total: photos.length })}
-        onPress={() => setViewedPhotoId(photo.id)}
+        onPress={onPress ?? (() => setViewedPhotoId(photo.id))}
         onLongPress={onLongPress}
         className="flex-1 active:opacity-80"
       >

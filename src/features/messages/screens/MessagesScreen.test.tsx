@@ -1,0 +1,58 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildImage, buildUser } from '../../../../test/builders';
+import { createEnvironment, type Environment } from '../../../../test/environment';
+import { buildConversation, buildMessage } from '../../../../test/messageBuilders';
+import { getCurrentRoute, navigateTo, renderApp } from '../../../../test/renderApp';
+import type { Schema } from '../../../shared/api/schema';
+
+const leo = buildUser({ displayName: 'Leo Brandt' });
+const noor = buildUser({ displayName: 'Noor Haddad' });
+let environment: Environment;
+
+async function openList(items: Schema<'Conversation'>[]) {
+  environment.server.on('GET /conversations', { items });
+  await renderApp(environment);
+  await navigateTo('Tabs', { screen: 'Messages' });
+}
+
+beforeEach(async () => {
+  environment = await createEnvironment();
+});
+
+it.each([
+  ['an own message', { text: 'See you\nthere' }, 'You: See you there'],
+  ['a photo', { senderId: leo.id, text: '', image: buildImage() }, 'Photo'],
+  ['a deleted message', { text: '', deletedAt: '2027-01-09T18:03:00Z' }, 'Message deleted'],
+])('previews %s', async (_, overrides, expected) => {
+  await openList([buildConversation(leo, { lastMessage: buildMessage(overrides) })]);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('updates the tab badge when a message arrives', async () => {
+  await openList([]);
+  await screen.findByText('No messages yet');
+  environment.server.on('GET /conversations/unread-count', { count: 1 });
+  const message = buildMessage({ senderId: leo.id });
+
+  await environment.socket.emitEvent({
+    type: 'message.changed',
+    message,
+    conversation: buildConversation(leo, { lastMessage: message, unreadCount: 1 }),
+  });
+
+  expect(await screen.findByRole('tab', { name: 'Messages, 1 new' })).toBeOnTheScreen();
+});
+
+it('opens a thread with a user who is found by name', async () => {
+  environment.server.on('GET /users', ({ query }) => ({
+    items: query.query === 'noor' ? [noor] : [],
+  }));
+  await openList([]);
+  fireEvent.press(await screen.findByRole('button', { name: 'Start a conversation' }));
+
+  fireEvent.changeText(screen.getByLabelText('Search by name or username'), ' noor ');
+  fireEvent.press(await screen.findByRole('button', { name: /^Noor Haddad/ }));
+
+  expect(getCurrentRoute()).toEqual({ name: 'Conversation', params: { userId: noor.id } });
+});
