@@ -5,6 +5,7 @@ import {
   isSupportedCountry,
 } from 'libphonenumber-js';
 import { getPlatform } from '../../platform/platform';
+import { normalizeForSearch } from '../../shared/format/normalizeForSearch';
 // The English region names of Unicode CLDR. Hermes has no Intl.DisplayNames.
 import countryNames from './countryNames.json';
 
@@ -44,11 +45,7 @@ export function getFlagEmoji(code: CountryCode): string {
 
 /** Lower-cases `text` and reduces it to unaccented words that are separated by one space. */
 function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .replaceAll('ı', 'i')
+  return normalizeForSearch(text)
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }

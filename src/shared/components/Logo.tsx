@@ -1,4 +1,4 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { colors } from '../theme/tokens';
 
 const lampColumns = [7, 13, 19];
@@ -13,7 +13,7 @@ export function Logo({ size = 26 }: { size?: number }) {
         )),
       )}
       <Path d="M4 12.6h18L26 26H0z" fill={colors.primaryStrong} fillOpacity={0.36} />
-      <Rect x={11.8} y={12.6} width={2.4} height={13.4} fill={colors.primary} />
+      <Path d="M11.8 12.6h2.4V26h-2.4z" fill={colors.primary} />
     </Svg>
   );
 }

@@ -16,6 +16,14 @@ export interface CodeVerificationOptions {
   onError?: (error: unknown) => void;
 }
 
+/** Reports whether the server judged the code, as opposed to not being reached or failing. */
+function isRefusal(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    !hasErrorCode(error, 'network', 'unavailable', 'internal', 'rateLimited')
+  );
+}
+
 /** The state of code entry: a full code is verified at once, and a new one can be requested. */
 export function useCodeVerification({
   request,
@@ -52,9 +60,9 @@ export function useCodeVerification({
     onError: postponeResend,
   });
 
-  const { error, variables } = verification;
+  const { error } = verification;
   const needsNewCode = isCodeLocked(error) || hasErrorCode(error, 'codeExpired');
-  const isCodeRefused = error instanceof ApiError && [400, 403, 409].includes(error.status ?? 0);
+  const isCodeRefused = isRefusal(error);
 
   function changeText(text: string) {
     const newCode = readCodeInput(code, text);
@@ -73,13 +81,13 @@ export function useCodeVerification({
     code,
     changeText,
     error: resend.error ?? error,
-    isCodeRefused: isCodeRefused || needsNewCode,
+    isCodeRefused,
     needsNewCode,
     isVerifying: verification.isPending,
     /** Set if the code got no verdict. It repeats the `requestId`, so it costs no extra try. */
     retry:
-      error && !isCodeRefused && !needsNewCode && variables
-        ? () => verification.mutate(variables)
+      verification.isError && !isCodeRefused
+        ? () => verification.mutate(verification.variables)
         : undefined,
     resend,
     resendAt,

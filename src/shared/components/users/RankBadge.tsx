@@ -29,8 +29,7 @@ export function RankBadge({ tier, size = 18 }: { tier: number; size?: number }) 
         </Defs>
         <Path d={shieldPath} fill={`url(#${id})`} />
         <SvgText
-          x={10}
-          y={15.6}
+          transform="translate(10 15.6)"
           textAnchor="middle"
           fontFamily={fonts.headingExtraBold}
           fontSize={12}
