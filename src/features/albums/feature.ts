@@ -1,5 +1,7 @@
-import { UnavailableScreen } from '../../shared/components/states/UnavailableState';
 import type { Feature } from '../../shared/navigation/types';
+import { onSessionEnd } from '../../shared/session/session';
+import { AlbumScreen } from './screens/AlbumScreen';
+import { clearAlbumUploads } from './store/albumUploads';
 
 export interface AlbumsParamList {
   Album: { albumId: string };
@@ -7,6 +9,7 @@ export interface AlbumsParamList {
 
 export const albumsFeature: Feature<AlbumsParamList> = {
   routes: {
-    Album: { component: UnavailableScreen },
+    Album: { component: AlbumScreen, path: 'albums/:albumId' },
   },
+  start: () => [onSessionEnd(clearAlbumUploads)],
 };

@@ -1,5 +1,8 @@
-import { UnavailableScreen } from '../../shared/components/states/UnavailableState';
 import type { Feature } from '../../shared/navigation/types';
+import { onUserEvent } from '../../shared/realtime/listeners';
+import { FindFriendsScreen } from './screens/FindFriendsScreen';
+import { FriendRequestsScreen } from './screens/FriendRequestsScreen';
+import { applyFriendship } from './services/friendsCache';
 
 export interface FriendsParamList {
   FriendRequests: undefined;
@@ -8,7 +11,8 @@ export interface FriendsParamList {
 
 export const friendsFeature: Feature<FriendsParamList> = {
   routes: {
-    FriendRequests: { component: UnavailableScreen, path: 'friend-requests' },
-    FindFriends: { component: UnavailableScreen },
+    FriendRequests: { component: FriendRequestsScreen, path: 'friend-requests' },
+    FindFriends: { component: FindFriendsScreen, path: 'find-friends' },
   },
+  start: () => [onUserEvent('friendship.changed', (event) => applyFriendship(event.friendship))],
 };

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
+import { type AlbumUpload, retryAlbumUploads } from '../store/albumUploads';
+
+export function FailedUploadsNotice({ uploads }: { uploads: AlbumUpload[] }) {
+  const { t } = useTranslation(['albums', 'common']);
+  const failedUploads = uploads.filter((upload) => upload.failureReason);
+  if (failedUploads.length === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="alert-circle"
+      color="destructive"
+      message={t('uploads.failedCount', { count: failedUploads.length })}
+      trailing={
+        <Button
+          variant="text"
+          size="small"
+          label={t('common:actions.retry')}
+          onPress={() => retryAlbumUploads(failedUploads)}
+          className="-mr-3"
+        />
+      }
+      className="mx-gutter mb-3"
+    />
+  );
+}

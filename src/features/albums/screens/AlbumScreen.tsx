@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { fieldLimits } from '../../../shared/api/fieldLimits';
+import type { Schema } from '../../../shared/api/schema';
+import { FloatingButton } from '../../../shared/components/FloatingButton';
+import { IconButton } from '../../../shared/components/IconButton';
+import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
+import { Screen } from '../../../shared/components/layout/Screen';
+import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
+import { EmptyState } from '../../../shared/components/states/EmptyState';
+import { QueryFallback, type QueryState } from '../../../shared/components/states/QueryFallback';
+import { UnavailableState } from '../../../shared/components/states/UnavailableState';
+import type { PhotoAction } from '../../../shared/media/PhotoViewer';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { useAccountId } from '../../../shared/session/sessionStore';
+import { AlbumGrid, AlbumGridSkeleton } from '../components/AlbumGrid';
+import { FailedUploadsNotice } from '../components/FailedUploadsNotice';
+import { useAlbum } from '../hooks/useAlbum';
+import { useAlbumActions } from '../hooks/useAlbumActions';
+import type { Album } from '../services/albumService';
+import { useAlbumUploads } from '../store/albumUploads';
+
+function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
+  const { t } = useTranslation('albums');
+  const isOwn = useAccountId() === album.owner.id;
+  const uploads = useAlbumUploads(album.id);
+  const { addPhotos, deletePhoto, showAlbumMenu } = useAlbumActions(album);
+  const addAction = { label: t('addPhotos'), onPress: addPhotos };
+  const hasFloatingButton = isOwn && album.photos.length + uploads.length > 0;
+  const photoCount = t('photoCount', { count: album.photos.length });
+  const photoActions: PhotoAction<Schema<'Image'>>[] = isOwn
+    ? [{ label: t('photo.delete'), icon: 'trash-outline', onPress: ({ id }) => deletePhoto(id) }]
+    : [];
+
+  return (
+    <Screen
+      header={
+        <DetailHeader
+          title={album.title}
+          subtitle={
+            isOwn ? photoCount : t('subtitle', { name: album.owner.displayName, photoCount })
+          }
+          actions={
+            isOwn && (
+              <IconButton icon="ellipsis-horizontal" label={t('options')} onPress={showAlbumMenu} />
+            )
+          }
+        />
+      }
+    >
+      <FailedUploadsNotice uploads={uploads} />
+      <AlbumGrid
+        query={query}
+        photos={album.photos}
+        uploads={uploads}
+        photoActions={photoActions}
+        hasFloatingButton={hasFloatingButton}
+        empty={
+          <EmptyState
+            icon="images-outline"
+            title={t('empty.title')}
+            message={isOwn ? t('empty.ownMessage', fieldLimits.albumPhotos) : t('empty.message')}
+            action={isOwn ? addAction : undefined}
+          />
+        }
+      />
+      {hasFloatingButton && <FloatingButton {...addAction} />}
+    </Screen>
+  );
+}
+
+export function AlbumScreen({ route }: ScreenProps<'Album'>) {
+  const { t } = useTranslation('albums');
+  const query = useAlbum(route.params.albumId);
+
+  if (query.data) {
+    return <LoadedAlbum album={query.data} query={query} />;
+  }
+  return (
+    <Screen header={<DetailHeader />}>
+      <ScrollContent>
+        <QueryFallback
+          query={query}
+          skeleton={<AlbumGridSkeleton />}
+          unavailable={<UnavailableState title={t('unavailableTitle')} />}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

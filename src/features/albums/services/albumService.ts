@@ -1,0 +1,61 @@
+import { removePagedItem, updateCachedData } from '../../../shared/api/cacheUpdates';
+import { api } from '../../../shared/api/client';
+import { queryClient } from '../../../shared/api/queryClient';
+import type { Schema } from '../../../shared/api/schema';
+
+export type Album = Schema<'Album'>;
+
+export const albumKeys = {
+  lists: ['albums', 'lists'],
+  album: (albumId: string) => ['albums', 'album', albumId],
+};
+
+function invalidateAlbumLists(): void {
+  void queryClient.invalidateQueries({ queryKey: albumKeys.lists });
+}
+
+function updateCachedAlbum(albumId: string, getChanges: (album: Album) => Partial<Album>): void {
+  updateCachedData<Album>(albumKeys.album(albumId), (album) => ({
+    ...album,
+    ...getChanges(album),
+  }));
+  invalidateAlbumLists();
+}
+
+export function listAlbums(userId: string, cursor: string | undefined, signal: AbortSignal) {
+  return api.get('/users/{userId}/albums', { path: { userId }, query: { cursor }, signal });
+}
+
+export function getAlbum(albumId: string, signal: AbortSignal) {
+  return api.get('/albums/{albumId}', { path: { albumId }, signal });
+}
+
+export async function createAlbum(id: string, title: string): Promise<void> {
+  queryClient.setQueryData(albumKeys.album(id), await api.post('/albums', { body: { id, title } }));
+  invalidateAlbumLists();
+}
+
+export async function renameAlbum(albumId: string, title: string): Promise<void> {
+  await api.put('/albums/{albumId}', { path: { albumId }, body: { title } });
+  updateCachedAlbum(albumId, () => ({ title }));
+}
+
+export async function deleteAlbum(albumId: string): Promise<void> {
+  await api.delete('/albums/{albumId}', { path: { albumId } });
+  removePagedItem(albumKeys.lists, albumId);
+  void queryClient.invalidateQueries({ queryKey: albumKeys.album(albumId), refetchType: 'none' });
+}
+
+export async function addAlbumPhoto(albumId: string, image: Schema<'Image'>): Promise<void> {
+  await api.put('/albums/{albumId}/photos/{photoId}', { path: { albumId, photoId: image.id } });
+  updateCachedAlbum(albumId, ({ photos }) => ({
+    photos: photos.some(({ id }) => id === image.id) ? photos : [...photos, image],
+  }));
+}
+
+export async function deleteAlbumPhoto(albumId: string, photoId: string): Promise<void> {
+  await api.delete('/albums/{albumId}/photos/{photoId}', { path: { albumId, photoId } });
+  updateCachedAlbum(albumId, ({ photos }) => ({
+    photos: photos.filter(({ id }) => id !== photoId),
+  }));
+}

@@ -1,0 +1,106 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { InputHandle } from '../../../shared/components/forms/Input';
+import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
+import { Screen } from '../../../shared/components/layout/Screen';
+import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
+import { PagedList } from '../../../shared/components/lists/PagedList';
+import { EmptyState } from '../../../shared/components/states/EmptyState';
+import { QueryFallback } from '../../../shared/components/states/QueryFallback';
+import { UserListSkeleton } from '../../../shared/components/states/Skeleton';
+import { UnavailableState } from '../../../shared/components/states/UnavailableState';
+import { Text } from '../../../shared/components/Text';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { CommentComposer } from '../components/CommentComposer';
+import { CommentRow } from '../components/CommentRow';
+import { FeedSkeleton } from '../components/FeedSkeleton';
+import { PhotoPostCard } from '../components/PhotoPostCard';
+import { UnsentCommentRow } from '../components/UnsentCommentRow';
+import { useComments, usePost } from '../hooks/usePost';
+import { useUnsentWrites } from '../hooks/useUnsentWrites';
+import type { Comment } from '../services/feedApi';
+import { invalidatePost } from '../services/feedCache';
+import { commentWrite } from '../services/feedWrites';
+
+export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
+  const { feedItemId } = route.params;
+  const { t } = useTranslation('feed');
+  const postQuery = usePost(feedItemId);
+  const commentsQuery = useComments(feedItemId);
+  const unsentComments = useUnsentWrites(
+    commentWrite,
+    commentsQuery.data,
+    (payload) => payload.feedItemId === feedItemId,
+  );
+  const listRef = useRef<FlashListRef<Comment>>(null);
+  const inputRef = useRef<InputHandle>(null);
+  const postHeightRef = useRef(0);
+  const header = <DetailHeader title={t('post.title')} />;
+
+  function scrollToComments() {
+    listRef.current?.scrollToOffset({ offset: postHeightRef.current, animated: true });
+  }
+
+  if (!postQuery.data) {
+    return (
+      <Screen header={header}>
+        <ScrollContent>
+          <QueryFallback
+            query={postQuery}
+            skeleton={<FeedSkeleton count={1} />}
+            unavailable={<UnavailableState title={t('post.unavailableTitle')} />}
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <CommentComposer feedItemId={feedItemId} inputRef={inputRef} onSent={scrollToComments} />
+      }
+    >
+      <PagedList
+        ref={listRef}
+        query={commentsQuery}
+        items={commentsQuery.data}
+        keyExtractor={(comment) => comment.id}
+        renderItem={({ item }) => <CommentRow feedItemId={feedItemId} comment={item} />}
+        onRefresh={() => invalidatePost(feedItemId)}
+        gap={16}
+        ListHeaderComponent={
+          <View className="gap-4 pb-4">
+            <View onLayout={(event) => (postHeightRef.current = event.nativeEvent.layout.height)}>
+              <PhotoPostCard
+                post={postQuery.data}
+                onComment={() => inputRef.current?.focus()}
+                onDeleted={() => navigation.goBack()}
+              />
+            </View>
+            <Text role="heading" variant="sectionLabel" className="pt-1">
+              {t('comments.heading')}
+            </Text>
+            {unsentComments.map((write) => (
+              <UnsentCommentRow key={write.id} write={write} />
+            ))}
+          </View>
+        }
+        skeleton={<UserListSkeleton count={3} />}
+        empty={
+          unsentComments.length === 0 && (
+            <EmptyState
+              isCompact
+              icon="chatbubble-outline"
+              title={t('comments.emptyTitle')}
+              message={t('comments.emptyMessage')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { t } from 'i18next';
+import { getPlatform } from '../../../platform/platform';
+import { removePagedItem } from '../../../shared/api/cacheUpdates';
+import { confirmAction } from '../../../shared/components/sheet/confirmAction';
+import { showMenu } from '../../../shared/components/sheet/showMenu';
+import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
+import { createLinkUrl } from '../../../shared/navigation/openRoute';
+import { getAccount } from '../../../shared/session/sessionStore';
+import { type Comment, deleteComment, deletePost, type FeedItem } from './feedApi';
+import { feedKeys, removeListedPost, updatePost } from './feedCache';
+
+async function confirmPostDeletion(feedItemId: string, onDeleted?: () => void) {
+  const isConfirmed = await confirmAction({
+    title: t('feed:post.deleteTitle'),
+    message: t('feed:post.deleteMessage'),
+    confirmLabel: t('common:actions.delete'),
+    isDestructive: true,
+  });
+  if (isConfirmed) {
+    await deletePost(feedItemId);
+    removeListedPost(feedItemId);
+    showToast(t('feed:post.deleted'));
+    onDeleted?.();
+  }
+}
+
+async function confirmCommentDeletion(feedItemId: string, commentId: string) {
+  const isConfirmed = await confirmAction({
+    title: t('feed:comments.deleteTitle'),
+    confirmLabel: t('common:actions.delete'),
+    isDestructive: true,
+  });
+  if (isConfirmed) {
+    updatePost(feedItemId, await deleteComment(feedItemId, commentId));
+    removePagedItem(feedKeys.comments(feedItemId), commentId);
+    showToast(t('feed:comments.deleted'));
+  }
+}
+
+export function showPostMenu(post: FeedItem, onDeleted?: () => void): void {
+  const isOwn = post.author.id === getAccount().id;
+  showMenu({
+    items: [
+      {
+        label: t('common:actions.share'),
+        icon: 'share-outline',
+        onPress: () => void getPlatform().share.shareText(createLinkUrl(`/posts/${post.id}`)),
+      },
+      isOwn && {
+        label: t('feed:post.delete'),
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: () => void confirmPostDeletion(post.id, onDeleted).catch(showErrorToast),
+      },
+    ],
+  });
+}
+
+export function showCommentMenu(feedItemId: string, comment: Comment): void {
+  const isOwn = comment.author.id === getAccount().id;
+  showMenu({
+    items: [
+      {
+        label: t('common:actions.copy'),
+        icon: 'copy-outline',
+        onPress: () => {
+          getPlatform().clipboard.copyText(comment.text);
+          showToast(t('feed:comments.copied'));
+        },
+      },
+      isOwn && {
+        label: t('feed:comments.delete'),
+        icon: 'trash-outline',
+        isDestructive: true,
+        onPress: () => void confirmCommentDeletion(feedItemId, comment.id).catch(showErrorToast),
+      },
+    ],
+  });
+}

@@ -1,0 +1,42 @@
+import { prependPagedItem } from '../../../shared/api/cacheUpdates';
+import type { Schema } from '../../../shared/api/schema';
+import type { WriteType } from '../../../shared/offline/writeType';
+import { createComment, createPost, type FeedItem, setLike } from './feedApi';
+import { addListedPost, feedKeys, updatePost } from './feedCache';
+
+export interface PhotoPostPayload {
+  caption: string;
+}
+
+export interface CommentPayload {
+  feedItemId: string;
+  text: string;
+}
+
+interface LikePayload {
+  feedItemId: string;
+  isLiked: boolean;
+}
+
+export const photoPostWrite: WriteType<PhotoPostPayload, FeedItem> = {
+  name: 'photoPost',
+  send: ({ id, payload, photos }) =>
+    createPost({ id, caption: payload.caption, imageIds: photos.map((photo) => photo.id) }),
+  onSuccess: addListedPost,
+};
+
+export const commentWrite: WriteType<CommentPayload, Schema<'CreatedComment'>> = {
+  name: 'comment',
+  send: ({ id, payload }) => createComment(payload.feedItemId, { id, text: payload.text }),
+  onSuccess({ comment, commentCount }, { payload }) {
+    prependPagedItem(feedKeys.comments(payload.feedItemId), comment);
+    updatePost(payload.feedItemId, { commentCount });
+  },
+};
+
+export const likeWrite: WriteType<LikePayload, Schema<'LikeState'>> = {
+  name: 'like',
+  getStateKey: (payload) => payload.feedItemId,
+  send: ({ payload }) => setLike(payload.feedItemId, payload.isLiked),
+  onSuccess: (likeState, { payload }) => updatePost(payload.feedItemId, likeState),
+};

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchField } from '../../../shared/components/forms/SearchField';
+import { IconButton } from '../../../shared/components/IconButton';
+import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
+import { Screen } from '../../../shared/components/layout/Screen';
+import { EmptyState } from '../../../shared/components/states/EmptyState';
+import { Text } from '../../../shared/components/Text';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { useUserSearch } from '../../messages/hooks/useUserSearch';
+import { CandidateList } from '../components/CandidateList';
+import { useFriendRequestCount } from '../hooks/useFriendRequests';
+import { useFriendSuggestions } from '../hooks/useFriendSuggestions';
+
+function Suggestions() {
+  const { t } = useTranslation('friends');
+  const query = useFriendSuggestions();
+  const candidates = query.data?.map(({ user, mutualFriendCount: count }) => ({
+    user,
+    subtitle: count > 0 ? t('mutualFriends', { count }) : t('find.active'),
+  }));
+
+  return (
+    <CandidateList
+      query={query}
+      candidates={candidates}
+      header={
+        candidates?.length ? (
+          <Text role="heading" variant="sectionLabel" className="pb-3.5">
+            {t('find.suggestions')}
+          </Text>
+        ) : undefined
+      }
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title={t('find.noSuggestionsTitle')}
+          message={t('find.noSuggestionsMessage')}
+        />
+      }
+    />
+  );
+}
+
+function SearchResults({ text }: { text: string }) {
+  const { t } = useTranslation('friends');
+  const query = useUserSearch(text);
+
+  return (
+    <CandidateList
+      query={query}
+      candidates={query.data?.map((user) => ({ user, subtitle: `@${user.username}` }))}
+      empty={
+        <EmptyState
+          icon="search-outline"
+          title={t('find.noResultsTitle')}
+          message={t('find.noResultsMessage')}
+        />
+      }
+    />
+  );
+}
+
+export function FindFriendsScreen({ navigation }: ScreenProps<'FindFriends'>) {
+  const { t } = useTranslation('friends');
+  const [text, setText] = useState('');
+  const requestCount = useFriendRequestCount();
+  const requestsButton = (
+    <IconButton
+      icon="mail-unread-outline"
+      label={t('requests.title')}
+      badgeCount={requestCount}
+      onPress={() => navigation.navigate('FriendRequests', undefined, { pop: true })}
+    />
+  );
+
+  return (
+    <Screen header={<DetailHeader title={t('find.title')} actions={requestsButton} />}>
+      <SearchField
+        label={t('find.search')}
+        value={text}
+        onChangeText={setText}
+        className="mx-gutter mb-4"
+      />
+      {text.trim() === '' ? <Suggestions /> : <SearchResults text={text} />}
+    </Screen>
+  );
+}
