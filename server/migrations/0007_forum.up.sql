@@ -62,6 +62,7 @@ CREATE TABLE upvotes (
   created_at timestamptz NOT NULL,
   PRIMARY KEY (post_id, post_type, user_id)
 );
+CREATE INDEX upvotes_user_index ON upvotes (user_id);
 
 CREATE TABLE polls (
   id uuid PRIMARY KEY,

@@ -1,7 +1,9 @@
 package app
 
-type searchHandler struct{}
+import "floodlight/internal/search"
+
+type searchHandler = search.Handler
 
 func (a *App) buildSearch() *searchHandler {
-	return &searchHandler{}
+	return search.NewHandler(a.DB)
 }

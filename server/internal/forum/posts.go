@@ -1,0 +1,123 @@
+package forum
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"floodlight/internal/api"
+	"floodlight/internal/apierror"
+	"floodlight/internal/database"
+	"floodlight/internal/points"
+	"floodlight/internal/trophies"
+)
+
+// postKind holds what differs between the two kinds of post, topics and replies.
+type postKind struct {
+	postType api.PostType
+	table    string
+	// isVisible is the SQL condition under which the viewer $1 can see a row of table.
+	isVisible string
+
+	pointSource points.SourceType
+	pointReason points.Reason
+	pointAmount int
+	// milestones maps a user's number of posts to the trophy that it earns.
+	milestones map[int]trophies.Trophy
+
+	// A user can create postingLimit posts per postingWindow.
+	postingLimit  int
+	postingWindow time.Duration
+}
+
+var (
+	topicPosts = postKind{
+		postType:      api.PostTypeTopic,
+		table:         "topics",
+		isVisible:     isTopicVisible,
+		pointSource:   points.SourceTopic,
+		pointReason:   points.ReasonTopic,
+		pointAmount:   points.TopicAmount,
+		milestones:    map[int]trophies.Trophy{1: trophies.FirstTopic},
+		postingLimit:  50,
+		postingWindow: time.Hour,
+	}
+	replyPosts = postKind{
+		postType:      api.PostTypeReply,
+		table:         "replies",
+		isVisible:     isReplyVisible + ` AND ` + isReplyTopicVisible,
+		pointSource:   points.SourceReply,
+		pointReason:   points.ReasonReply,
+		pointAmount:   points.ReplyAmount,
+		milestones:    map[int]trophies.Trophy{1: trophies.FirstReply, 100: trophies.HundredReplies},
+		postingLimit:  150,
+		postingWindow: 5 * time.Minute,
+	}
+)
+
+// creditNewPost counts a new post against its author's posting limit, and awards its points and trophy.
+func creditNewPost(ctx context.Context, tx *database.Tx, kind postKind, authorID, postID uuid.UUID) error {
+	var postCount, windowCount int
+	var windowEndsAt time.Time
+	err := tx.QueryRow(ctx, `
+		INSERT INTO posting_counters AS counter (user_id, post_type, post_count, window_ends_at, window_count)
+		VALUES ($1, $2, 1, $4, 1)
+		ON CONFLICT (user_id, post_type) DO UPDATE SET
+			post_count = counter.post_count + 1,
+			window_ends_at = CASE WHEN counter.window_ends_at > $3 THEN counter.window_ends_at ELSE $4 END,
+			window_count = CASE WHEN counter.window_ends_at > $3 THEN counter.window_count + 1 ELSE 1 END
+		RETURNING post_count, window_count, window_ends_at`,
+		authorID, kind.postType, tx.Now, tx.Now.Add(kind.postingWindow)).Scan(&postCount, &windowCount, &windowEndsAt)
+	if err != nil {
+		return fmt.Errorf("count a new %s: %w", kind.postType, err)
+	}
+	if windowCount > kind.postingLimit {
+		message := fmt.Sprintf("the limit is %d %s in %s", kind.postingLimit, kind.table, kind.postingWindow)
+		return apierror.TooManyRequests(api.ErrorCodeRateLimited, message, windowEndsAt.Sub(tx.Now))
+	}
+
+	err = points.Award(ctx, tx, points.Entry{
+		UserID: authorID, ActorID: authorID, Amount: kind.pointAmount,
+		Reason: kind.pointReason, SourceType: kind.pointSource, SourceID: postID,
+	})
+	if trophy, isMilestone := kind.milestones[postCount]; err == nil && isMilestone {
+		return trophies.Award(ctx, tx, authorID, trophy)
+	}
+	return err
+}
+
+// isIDInUse reports whether a create request is a replay. It fails if id is another user's.
+func isIDInUse(ctx context.Context, tx *database.Tx, kind postKind, authorID, id uuid.UUID) (bool, error) {
+	storedAuthorID, err := database.FindValue[uuid.UUID](ctx, tx, `SELECT author_id FROM `+kind.table+` WHERE id = $1`, id)
+	if err != nil || storedAuthorID == nil {
+		return false, err
+	}
+	if *storedAuthorID != authorID {
+		return false, apierror.IDConflict(id)
+	}
+	return true, nil
+}
+
+// describeIDConflict covers another user's concurrent insert of the same id.
+func describeIDConflict(err error, kind postKind, id uuid.UUID) error {
+	if database.IsUniqueViolation(err, kind.table+"_pkey") {
+		return apierror.IDConflict(id)
+	}
+	return err
+}
+
+// checkAuthor refuses a change to another user's post. It accepts the author's removed post.
+func checkAuthor(ctx context.Context, tx *database.Tx, kind postKind, userID, postID uuid.UUID) error {
+	post, err := findRequiredRow[struct{ AuthorID uuid.UUID }](ctx, tx, string(kind.postType),
+		`SELECT author_id FROM `+kind.table+` WHERE id = $2 AND (author_id = $1 OR `+kind.isVisible+`)`, userID, postID)
+	if err == nil && post.AuthorID != userID {
+		return apierror.Forbidden(fmt.Sprintf("only the author can change a %s", kind.postType))
+	}
+	return err
+}
+
+func getTopicRoute(topicID uuid.UUID) string {
+	return "/topics/" + topicID.String()
+}

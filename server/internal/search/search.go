@@ -1,0 +1,57 @@
+// Package search finds topics and replies with PostgreSQL's text search.
+package search
+
+import (
+	"context"
+	"strings"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"floodlight/internal/api"
+	"floodlight/internal/database"
+	"floodlight/internal/pagination"
+)
+
+const (
+	excerptLength = 200
+	// excerptLead is the number of characters that an excerpt keeps before the match.
+	excerptLead = 40
+)
+
+// replanningQuerier plans each statement for its arguments. The time index suits a common word and
+// the word index a rare one, so no cached plan suits both.
+type replanningQuerier struct {
+	database.Querier
+}
+
+func (q replanningQuerier) Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error) {
+	return q.Querier.Query(ctx, sql, append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)...)
+}
+
+func searchPosts(ctx context.Context, q database.Querier, viewerID uuid.UUID, parameters api.SearchPostsParams) (api.PostSearchPage, error) {
+	request := pagination.Request{Cursor: parameters.Cursor, Limit: parameters.Limit}
+	firstWord, _, _ := strings.Cut(parameters.Query, " ")
+	page, err := pagination.QueryNewestFirst[api.PostSearchResult](ctx, replanningQuerier{q}, request, `
+		WITH hidden AS (SELECT hidden_id FROM blocked_pairs WHERE viewer_id = $4)
+		SELECT matches.topic_id, topics.title AS topic_title, matches.sequence, topics.reply_count, matches.created_at,
+			(SELECT summary FROM user_summaries WHERE id = matches.author_id) AS author,
+			CASE WHEN excerpt.start > 1 THEN '…' || regexp_replace(excerpt.text, '^\S{0,20}\s+', '') ELSE excerpt.text END AS excerpt,
+			matches.created_at, matches.position
+		FROM (
+			SELECT topic_id, sequence, author_id, created_at, position FROM search_documents
+			WHERE words @@ to_search_query($5) AND (sequence = 0) = $6 AND (created_at, position) < ($1, $2)
+				AND author_id NOT IN (SELECT hidden_id FROM hidden)
+				AND (SELECT author_id FROM topics WHERE id = topic_id) NOT IN (SELECT hidden_id FROM hidden)
+			ORDER BY created_at DESC, position DESC LIMIT $3
+		) AS matches
+		JOIN topics ON topics.id = matches.topic_id
+		LEFT JOIN replies ON replies.topic_id = matches.topic_id AND replies.sequence = matches.sequence,
+		LATERAL (
+			SELECT start, substr(body, start, $9) AS text
+			FROM coalesce(replies.body, topics.body) AS body, greatest(strpos(fold_text(body), fold_text($7)) - $8, 1) AS start
+		) AS excerpt
+		ORDER BY matches.created_at DESC, matches.position DESC`,
+		viewerID, parameters.Query, parameters.PostType == api.PostTypeTopic, firstWord, excerptLead, excerptLength)
+	return api.PostSearchPage(page), err
+}
