@@ -1,8 +1,27 @@
 import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { expect, openLink, test } from '../support/fixtures';
+import { createRoom } from '../support/rooms';
+import { createUser } from '../support/users';
 
 test('a link that matches no screen', async ({ createMember }) => {
   const { page } = await createMember('Alex Morgan', { route: '/no-such-screen' });
   await expect(page.getByRole('heading', { name: 'Not available' })).toBeVisible();
-  await captureScreen(page, 'link-unavailable');
+  await captureScreen(page, 'navigation-unavailable');
+});
+
+test('the minimized room above the tabs and below a composer', async ({ createMember }) => {
+  const host = await createUser('Leo Brandt');
+  const room = await createRoom(host, { title: 'Half-time: what changes?' });
+  const { page } = await createMember('Alex Morgan', { route: `/rooms/${room.id}` });
+  await expect(page.getByRole('button', { name: /^Alex Morgan, Listener/ })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Minimize room' }).click();
+  await expect(page.getByRole('tab', { name: 'Feed' })).toBeVisible();
+  await captureScreen(page, 'navigation-room-above-tabs');
+
+  await openLink(page, `/messages/${host.user.id}`);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Are you hearing this?');
+  await captureScreen(page, 'navigation-room-docked');
+
+  await host.api.post('/rooms/{roomId}/end', { path: { roomId: room.id } });
 });
