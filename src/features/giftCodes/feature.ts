@@ -1,5 +1,5 @@
-import { UnavailableScreen } from '../../shared/components/states/UnavailableState';
 import type { Feature } from '../../shared/navigation/types';
+import { GiftCodeScreen } from './screens/GiftCodeScreen';
 
 export interface GiftCodesParamList {
   GiftCode: undefined;
@@ -7,6 +7,6 @@ export interface GiftCodesParamList {
 
 export const giftCodesFeature: Feature<GiftCodesParamList> = {
   routes: {
-    GiftCode: { component: UnavailableScreen },
+    GiftCode: { component: GiftCodeScreen, path: 'gift-code' },
   },
 };

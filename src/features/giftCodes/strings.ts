@@ -1,3 +1,27 @@
 export const giftCodesStrings = {
-  title: 'GiftCodes',
+  title: 'Gift code',
+  headline: 'Got a code?',
+  introduction: 'Gift codes unlock bonus points or a special trophy. You can use each one once.',
+  field: 'Your code',
+  placeholder: 'Type or paste it here',
+  hint: 'Capitals, spaces and hyphens don’t matter.',
+  submit: 'Redeem',
+  lockedFor_one: 'Too many wrong codes. Try again in a minute.',
+  lockedFor_other: 'Too many wrong codes. Try again in {{count}} minutes.',
+  reward: {
+    label: 'Code redeemed',
+    points_one: '+{{points}} point',
+    points_other: '+{{points}} points',
+    pointsMessage: 'They’re on your profile and count towards your next rank.',
+    seeRank: 'See my rank',
+    seeTrophies: 'See my trophies',
+    another: 'Enter another code',
+  },
+  errors: {
+    giftCodeUnknown: 'We don’t know that code. Check it and try again.',
+    giftCodeExpired: 'This code has expired.',
+    giftCodeUsedUp: 'This code has been used up.',
+    giftCodeAlreadyRedeemed: 'You’ve already redeemed this code.',
+    giftCodeTrophyOwned: 'You already have this trophy, so the code wasn’t used.',
+  },
 } as const;

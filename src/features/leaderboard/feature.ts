@@ -1,5 +1,5 @@
-import { UnavailableScreen } from '../../shared/components/states/UnavailableState';
 import type { Feature } from '../../shared/navigation/types';
+import { LeaderboardScreen } from './screens/LeaderboardScreen';
 
 export interface LeaderboardParamList {
   Leaderboard: undefined;
@@ -7,6 +7,6 @@ export interface LeaderboardParamList {
 
 export const leaderboardFeature: Feature<LeaderboardParamList> = {
   routes: {
-    Leaderboard: { component: UnavailableScreen },
+    Leaderboard: { component: LeaderboardScreen, path: 'leaderboard' },
   },
 };

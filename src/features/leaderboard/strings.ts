@@ -1,3 +1,28 @@
 export const leaderboardStrings = {
   title: 'Leaderboard',
+  periods: { label: 'Period', week: 'This week', allTime: 'All time' },
+  entryLabel: 'Number {{rank}}, {{name}}, score {{score}}',
+  you: 'You',
+  unranked: 'Not ranked yet',
+  unrankedLabel: 'You are not ranked yet. See how it works',
+  ownLabel: 'You are number {{rank}} with a score of {{score}}. See the breakdown',
+  empty: {
+    weekTitle: 'A fresh week',
+    allTimeTitle: 'Nobody on the board yet',
+    message: 'The first upvote, like or new friend takes the top spot.',
+    action: 'Go to the forum',
+  },
+  breakdown: {
+    open: 'How the leaderboard works',
+    title: 'Your popularity',
+    week: 'What you have received since Monday. New week: {{time}}.',
+    allTime: 'Everything you have received that still stands.',
+    upvotes: 'Upvotes on your posts',
+    likes: 'Likes on your photos',
+    friends: 'Friends',
+    newFriends: 'New friends',
+    calculation: '{{amount}} × {{weight}}',
+    total: 'Your score',
+    note: 'Your own likes, removed posts and suspended or deleted members don’t count. Equal scores share a place.',
+  },
 } as const;

@@ -1,0 +1,8 @@
+import { usePagedQuery } from '../../../shared/api/usePagedQuery';
+import { listPointEntries } from '../services/rankService';
+
+export const pointEntriesKey = ['pointEntries'];
+
+export function usePointEntries() {
+  return usePagedQuery({ queryKey: pointEntriesKey, fetchPage: listPointEntries });
+}

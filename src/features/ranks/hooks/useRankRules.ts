@@ -1,0 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
+import { persistedQuery } from '../../../shared/offline/queryPersistence';
+import { getRankRules } from '../services/rankService';
+
+export function useRankRules() {
+  return useQuery({
+    ...persistedQuery,
+    queryKey: ['rankRules'],
+    queryFn: ({ signal }) => getRankRules(signal),
+  });
+}
