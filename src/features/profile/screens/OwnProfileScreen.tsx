@@ -1,16 +1,6 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../shared/components/layout/Screen';
-import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
-import { TabHeader } from '../../../shared/components/layout/TabHeader';
-import { EmptyState } from '../../../shared/components/states/EmptyState';
+import { useAccountId } from '../../../shared/session/sessionStore';
+import { ProfileView } from '../components/ProfileView';
 
 export function OwnProfileScreen() {
-  const { t } = useTranslation('profile');
-  return (
-    <Screen header={<TabHeader title={t('title')} />}>
-      <ScrollContent>
-        <EmptyState icon="person-outline" title={t('empty.title')} message={t('empty.message')} />
-      </ScrollContent>
-    </Screen>
-  );
+  return <ProfileView isTab userId={useAccountId()} />;
 }

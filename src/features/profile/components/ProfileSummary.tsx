@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Schema } from '../../../shared/api/schema';
+import { Card } from '../../../shared/components/Card';
+import { SettingsRow } from '../../../shared/components/SettingsRow';
+import { Text } from '../../../shared/components/Text';
+import { Avatar } from '../../../shared/components/users/Avatar';
+import { RankCard } from '../../ranks/components/RankCard';
+import { ContactButtons } from './ContactButtons';
+import { ProfileStats } from './ProfileStats';
+
+interface ProfileSummaryProps {
+  profile: Schema<'Profile'>;
+  isOwn: boolean;
+  onShowFriends: () => void;
+}
+
+/** Everything above the tabs. */
+export function ProfileSummary({ profile, isOwn, onShowFriends }: ProfileSummaryProps) {
+  const { t } = useTranslation('profile');
+  const navigation = useNavigation();
+  const { user, mood } = profile;
+
+  return (
+    <View className="gap-2.5">
+      <View className="items-center pb-0.5 pt-[3px]">
+        <View className="rounded-full bg-background p-[5px]">
+          <Avatar user={user} size={96} ringColor="primary" />
+        </View>
+        <Text role="heading" variant="title" className="mt-1.5 text-center">
+          {user.displayName}
+        </Text>
+        <View className="flex-row flex-wrap justify-center gap-x-2">
+          <Text variant="bodySmall" color="textTertiary">{`@${user.username}`}</Text>
+          {mood ? (
+            <Text variant="bodySmall" color="textSecondary" className="shrink text-center">
+              {mood}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {!isOwn && <ContactButtons user={user} isFriend={profile.isFriend} />}
+      <RankCard
+        tier={user.rankTier}
+        points={profile.points}
+        tierMinPoints={profile.tierMinPoints}
+        nextTierMinPoints={profile.nextTierMinPoints}
+        onPress={() => navigation.navigate('Ranks')}
+      />
+      <ProfileStats profile={profile} onShowFriends={onShowFriends} />
+      {isOwn && profile.role === 'moderator' && (
+        <Card isPadded={false}>
+          <SettingsRow
+            icon="shield-checkmark"
+            title={t('actions.moderation')}
+            onPress={() => navigation.navigate('ModerationQueue')}
+          />
+        </Card>
+      )}
+    </View>
+  );
+}
