@@ -28,6 +28,8 @@ CREATE TABLE leaderboard_exclusions (
 );
 CREATE INDEX leaderboard_exclusions_end_index ON leaderboard_exclusions (ends_at);
 
+CREATE INDEX upvotes_recipient_index ON upvotes (recipient_id);
+
 -- What the scores count. It is read only to recount, never to rank.
 CREATE VIEW popularity_credits AS
 SELECT 'upvote'::text AS kind, recipient_id, user_id AS giver_id, created_at AS given_at FROM upvotes

@@ -25,9 +25,9 @@ func NewService(db *database.DB, timeZone *time.Location) *Service {
 
 // RegisterJobs registers the return of users whose suspension ended, and the upkeep of the weeks.
 func (s *Service) RegisterJobs(runner *jobs.Runner) {
-	runner.HandleDue("leaderboard.endExclusion", `SELECT user_id FROM leaderboard_exclusions WHERE ends_at <= $1`, s.endExclusion)
-	runner.HandlePeriodic("leaderboard.applyTimeZone", time.Hour, s.applyTimeZone)
-	runner.HandlePeriodic("leaderboard.deletePastWeeks", time.Hour, s.deletePastWeeks)
+	runner.HandleDue("leaderboard:endExclusion", `SELECT user_id FROM leaderboard_exclusions WHERE ends_at <= $1`, s.endExclusion)
+	runner.HandlePeriodic("leaderboard:applyTimeZone", time.Hour, s.applyTimeZone)
+	runner.HandlePeriodic("leaderboard:deletePastWeeks", time.Hour, s.deletePastWeeks)
 }
 
 // GetLeaderboard returns the top entries and viewerID's own standing.
