@@ -2,8 +2,8 @@ package consistency_test
 
 import (
 	"context"
-	"maps"
 	"net/http"
+	"path"
 	"slices"
 	"time"
 
@@ -13,6 +13,7 @@ import (
 
 	"floodlight/internal/api"
 	"floodlight/internal/database"
+	"floodlight/internal/forum"
 	"floodlight/internal/leaderboard"
 	"floodlight/internal/testserver"
 	"floodlight/internal/users"
@@ -44,23 +45,24 @@ func newCommunity(server *testserver.Server) *community {
 	return c
 }
 
-func (c *community) runRandomAction(t *rapid.T) {
-	actor := c.drawMember(t)
-	actions := map[string]func(){
-		"createTopic":     func() { c.createTopic(actor) },
-		"createReply":     func() { c.createReply(t, actor) },
-		"createPhotoPost": func() { c.createPhotoPost(actor) },
-		"createComment":   func() { c.createComment(t, actor) },
-		"setTopicUpvote":  func() { setToggle(t, actor, c.topics, "/upvote") },
-		"setReplyUpvote":  func() { setToggle(t, actor, c.replies, "/upvote") },
-		"setLike":         func() { setToggle(t, actor, c.photoPosts, "/like") },
-		"voteInPoll":      func() { c.voteInPoll(t, actor) },
-		"deleteContent":   func() { c.deleteContent(t) },
-		"setFriendship":   func() { c.setFriendship(t, actor) },
-		"setSuspension":   func() { c.setSuspension(t, actor) },
-		"advanceClock":    func() { c.server.Clock.Advance(time.Duration(rapid.IntRange(1, 72).Draw(t, "hours")) * time.Hour) },
+// runRandomRound performs every kind of action in a random order, and the toggles several times.
+func (c *community) runRandomRound(t *rapid.T) {
+	toggles := []func(*rapid.T){
+		func(t *rapid.T) { c.setToggle(t, c.topics, "/upvote") },
+		func(t *rapid.T) { c.setToggle(t, c.replies, "/upvote") },
+		func(t *rapid.T) { c.setToggle(t, c.photoPosts, "/like") },
+		c.setFriendship,
 	}
-	actions[rapid.SampledFrom(slices.Sorted(maps.Keys(actions))).Draw(t, "action")]()
+	actions := append(slices.Repeat(toggles, 3),
+		c.createTopic, c.createReply, c.createPhotoPost, c.createComment, c.voteInPoll,
+		c.deleteContent, c.removeTopic, c.setSuspension, c.advanceClock)
+	for _, action := range rapid.Permutation(actions).Draw(t, "actions") {
+		action(t)
+	}
+}
+
+func (c *community) advanceClock(t *rapid.T) {
+	c.server.Clock.Advance(time.Duration(rapid.IntRange(12, 96).Draw(t, "hours")) * time.Hour)
 }
 
 func (c *community) drawMember(t *rapid.T) *testserver.Client {
@@ -81,7 +83,8 @@ func isAccepted(t *rapid.T, response testserver.Response) bool {
 	return response.CheckSuccess() == nil
 }
 
-func (c *community) createTopic(actor *testserver.Client) {
+func (c *community) createTopic(t *rapid.T) {
+	actor := c.drawMember(t)
 	poll := api.PollDefinition{Mode: api.PollModeMulti, Options: []string{"Win", "Draw", "Lose"}}
 	response := actor.Post("/topics", api.CreateTopicRequest{ID: uuid.New(), CategoryID: c.categoryID, Title: "Derby day", Poll: &poll})
 	if response.Status != http.StatusUnauthorized {
@@ -90,7 +93,8 @@ func (c *community) createTopic(actor *testserver.Client) {
 	}
 }
 
-func (c *community) createReply(t *rapid.T, actor *testserver.Client) {
+func (c *community) createReply(t *rapid.T) {
+	actor := c.drawMember(t)
 	id := uuid.New()
 	topic, exists := drawContent(t, c.topics)
 	if exists && isAccepted(t, actor.Post(topic.path+"/replies", api.CreateReplyRequest{ID: id, Body: "Agreed"})) {
@@ -98,7 +102,8 @@ func (c *community) createReply(t *rapid.T, actor *testserver.Client) {
 	}
 }
 
-func (c *community) createPhotoPost(actor *testserver.Client) {
+func (c *community) createPhotoPost(t *rapid.T) {
+	actor := c.drawMember(t)
 	if actor.Get("/me").Status == http.StatusUnauthorized {
 		return
 	}
@@ -107,7 +112,8 @@ func (c *community) createPhotoPost(actor *testserver.Client) {
 	c.photoPosts = append(c.photoPosts, content{path: "/posts/" + request.ID.String(), author: actor})
 }
 
-func (c *community) createComment(t *rapid.T, actor *testserver.Client) {
+func (c *community) createComment(t *rapid.T) {
+	actor := c.drawMember(t)
 	id := uuid.New()
 	post, exists := drawContent(t, c.photoPosts)
 	if exists && isAccepted(t, actor.Post(post.path+"/comments", api.CreateCommentRequest{ID: id, Text: "Great view"})) {
@@ -115,14 +121,15 @@ func (c *community) createComment(t *rapid.T, actor *testserver.Client) {
 	}
 }
 
-func setToggle(t *rapid.T, actor *testserver.Client, contents []content, suffix string) {
+func (c *community) setToggle(t *rapid.T, contents []content, suffix string) {
 	if target, exists := drawContent(t, contents); exists {
 		method := rapid.SampledFrom([]string{http.MethodPut, http.MethodPut, http.MethodDelete}).Draw(t, "method")
-		isAccepted(t, actor.Send(method, target.path+suffix, nil))
+		isAccepted(t, c.drawMember(t).Send(method, target.path+suffix, nil))
 	}
 }
 
-func (c *community) voteInPoll(t *rapid.T, actor *testserver.Client) {
+func (c *community) voteInPoll(t *rapid.T) {
+	actor := c.drawMember(t)
 	topic, exists := drawContent(t, c.topics)
 	if !exists {
 		return
@@ -141,7 +148,16 @@ func (c *community) deleteContent(t *rapid.T) {
 	}
 }
 
-func (c *community) setFriendship(t *rapid.T, actor *testserver.Client) {
+// removeTopic sometimes removes a topic with its replies, as a moderator does.
+func (c *community) removeTopic(t *rapid.T) {
+	if topic, exists := drawContent(t, c.topics); exists && rapid.Bool().Draw(t, "isRemoved") {
+		topicID := uuid.MustParse(path.Base(topic.path))
+		c.server.RunTransaction(func(ctx context.Context, tx *database.Tx) error { return forum.RemoveTopic(ctx, tx, topicID) })
+	}
+}
+
+func (c *community) setFriendship(t *rapid.T) {
+	actor := c.drawMember(t)
 	other := c.drawMember(t)
 	if rapid.Bool().Draw(t, "isEnded") {
 		isAccepted(t, actor.Delete("/friends/"+other.ID.String()))
@@ -151,7 +167,8 @@ func (c *community) setFriendship(t *rapid.T, actor *testserver.Client) {
 }
 
 // setSuspension lifts every suspension or suspends one member, so that most members stay active.
-func (c *community) setSuspension(t *rapid.T, suspended *testserver.Client) {
+func (c *community) setSuspension(t *rapid.T) {
+	suspended := c.drawMember(t)
 	isSuspended := rapid.Bool().Draw(t, "isSuspended")
 	for _, member := range c.members {
 		c.server.RunTransaction(func(ctx context.Context, tx *database.Tx) error {

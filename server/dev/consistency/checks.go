@@ -49,6 +49,12 @@ var checks = []check{
 	{"feed_items.comment_count", `
 		SELECT id, comment_count, (SELECT count(*) FROM comments WHERE feed_item_id = feed_items.id AND NOT removed)
 		FROM feed_items`},
+	{"conversation_members.unread_count", `
+		SELECT (user_id, peer_id), unread_count, (
+			SELECT count(*) FROM messages
+			WHERE conversation_id = members.conversation_id AND sender_id = peer_id
+				AND sequence_number > read_sequence_number AND deleted_at IS NULL)
+		FROM conversation_members AS members`},
 	{"rooms.participant_count", `
 		SELECT id, participant_count, (SELECT count(*) FROM room_participants WHERE room_id = rooms.id AND is_present)
 		FROM rooms`},

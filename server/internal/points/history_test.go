@@ -1,12 +1,15 @@
 package points_test
 
 import (
+	"context"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"floodlight/internal/api"
+	"floodlight/internal/database"
+	"floodlight/internal/forum"
 	"floodlight/internal/testserver"
 )
 
@@ -35,8 +38,9 @@ func TestHistoryOmitsRemovedTopic(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	author := server.CreateUser()
+	topicID := replyToNewTopic(server, server.CreateUser(), author)
 
-	author.Delete("/topics/" + replyToNewTopic(server, server.CreateUser(), author).String()).RequireSuccess()
+	server.RunTransaction(func(ctx context.Context, tx *database.Tx) error { return forum.RemoveTopic(ctx, tx, topicID) })
 
 	actual := getLatestEntry(author)
 	assert.Equal(t, -10, actual.Amount)

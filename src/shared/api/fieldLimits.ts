@@ -23,6 +23,7 @@ export const fieldLimits = {
   roomChatText: { max: 300 },
   roomHandSubject: { max: 80 },
   reportNote: { max: 500 },
+  giftCode: { min: 1, max: 64 },
 } as const;
 
 /** Counts as the server does: the code points of the trimmed text, with CRLF as one. */

@@ -1,13 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { persistedQuery } from '../../../shared/offline/queryPersistence';
+import { useAccountId } from '../../../shared/session/sessionStore';
 import { getProfileKey } from '../services/profileCache';
 import { getProfile } from '../services/profileService';
 
 /** A profile stays mounted under other screens, so it loads only while it has the focus. */
 export function useProfile(userId: string) {
+  const isOwn = useAccountId() === userId;
   return useQuery({
-    ...persistedQuery,
+    ...(isOwn ? persistedQuery : {}),
     queryKey: getProfileKey(userId),
     queryFn: ({ signal }) => getProfile(userId, signal),
     enabled: useIsFocused(),
