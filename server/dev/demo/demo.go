@@ -76,6 +76,5 @@ func seedCommunity(c *community) (err error) {
 	seedGames(c)
 	seedGiftCodes(c)
 	seedReports(c)
-	seedSuspensions(c)
 	return nil
 }

@@ -3,12 +3,10 @@ package demo
 import (
 	"fmt"
 	"slices"
-	"time"
 
 	"floodlight/dev/apiclient"
 	"floodlight/dev/logins"
 	"floodlight/internal/api"
-	"floodlight/internal/auth"
 	"floodlight/internal/database"
 	"floodlight/internal/users"
 )
@@ -57,15 +55,3 @@ func seedMembers(c *community) {
 	})
 }
 
-// seedSuspensions suspends one member for 30 days and one permanently.
-func seedSuspensions(c *community) {
-	c.setAge(0)
-	for username, until := range map[string]*time.Time{"vic_t": new(c.startedAt.Add(30 * day)), "gus_w": nil} {
-		c.runTransaction(func(tx *database.Tx) error {
-			if err := users.Suspend(c.ctx, tx, c.members[username].ID, until); err != nil {
-				return err
-			}
-			return auth.RevokeSessions(c.ctx, tx, c.members[username].ID)
-		})
-	}
-}

@@ -16,6 +16,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
+	"floodlight/internal/accountdeletion"
 	"floodlight/internal/auth"
 	"floodlight/internal/config"
 	"floodlight/internal/database"
@@ -75,7 +76,7 @@ func (a *App) buildRouter() (http.Handler, error) {
 		Secret:        a.config.TokenSecret,
 		SmsSender:     a.dependencies.SmsSender,
 		SmsDailyLimit: a.config.SmsDailyLimit,
-		DeleteAccount: deleteAccount,
+		DeleteAccount: accountdeletion.DeleteAccount,
 	})
 	a.hub = realtime.NewHub(a.DB, a.bus, a.Auth.Authenticate)
 	a.jobs = jobs.NewRunner(a.DB, a.redis, a.config.RedisPrefix, a.config.JobPollInterval)

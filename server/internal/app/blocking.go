@@ -1,7 +1,11 @@
 package app
 
-type blockingHandler struct{}
+import "floodlight/internal/blocking"
+
+type blockingHandler = blocking.Handler
 
 func (a *App) buildBlocking() *blockingHandler {
-	return &blockingHandler{}
+	service := blocking.NewService(a.DB)
+	service.RegisterEvents(a.hub)
+	return blocking.NewHandler(service)
 }

@@ -1,7 +1,9 @@
 package app
 
-type moderationHandler struct{}
+import "floodlight/internal/moderation"
+
+type moderationHandler = moderation.Handler
 
 func (a *App) buildModeration() *moderationHandler {
-	return &moderationHandler{}
+	return moderation.NewHandler(moderation.NewService(a.DB))
 }

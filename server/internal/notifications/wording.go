@@ -21,7 +21,7 @@ var templates = map[api.NotificationType]template{
 	api.NotificationTypeRoomDeleted:    {api.NotificationCategoryRooms, "{subject} is off", "{actor} cancelled the room."},
 	api.NotificationTypeFriendRequest:  {api.NotificationCategoryFriends, "{actor} sent you a friend request", "Tap to answer."},
 	api.NotificationTypeFriendAccepted: {api.NotificationCategoryFriends, "{actor} accepted your friend request", "Their posts now show in your feed."},
-	api.NotificationTypeLike:           {api.NotificationCategoryFeed, "{actor} liked your post", "{subject}"},
+	api.NotificationTypeLike:           {api.NotificationCategoryFeed, "{actor} liked your post", "{preview}"},
 	api.NotificationTypeComment:        {api.NotificationCategoryFeed, "{actor} commented on your post", "{preview}"},
 	api.NotificationTypeTrophy:         {api.NotificationCategoryTrophies, "New trophy: {subject}", "{preview}"},
 	api.NotificationTypeGameChallenge:  {api.NotificationCategoryGames, "{actor} challenged you to {subject}", "Tap to answer."},

@@ -43,6 +43,16 @@ func LockUsers(ctx context.Context, tx *database.Tx, actorID uuid.UUID, otherIDs
 	return apierror.Unauthenticated()
 }
 
+// RunSteps applies steps of other packages to one user, in order, and stops at the first error.
+func RunSteps(ctx context.Context, tx *database.Tx, userID uuid.UUID, steps ...func(context.Context, *database.Tx, uuid.UUID) error) error {
+	for _, step := range steps {
+		if err := step(ctx, tx, userID); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 // GetVisibleUser returns userID's summary, or a 404 if that user is deleted, has no profile yet, or
 // is hidden from viewerID by a block.
 func GetVisibleUser(ctx context.Context, q database.Querier, viewerID, userID uuid.UUID) (api.UserSummary, error) {

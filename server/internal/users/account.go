@@ -68,10 +68,12 @@ func SetRole(ctx context.Context, tx *database.Tx, userID uuid.UUID, role api.Us
 	return err
 }
 
-// Suspend suspends a user until the given time, or permanently if it is nil. The caller revokes
-// their sessions.
+// Suspend suspends a user until the given time, or permanently if it is nil. It never shortens a
+// suspension. The caller revokes their sessions.
 func Suspend(ctx context.Context, tx *database.Tx, userID uuid.UUID, until *time.Time) error {
-	_, err := tx.Exec(ctx, `UPDATE users SET status = 'suspended', suspended_until = $2 WHERE id = $1 AND status <> 'deleted'`,
+	_, err := tx.Exec(ctx, `
+		UPDATE users SET status = 'suspended', suspended_until = $2
+		WHERE id = $1 AND (status = 'active' OR status = 'suspended' AND suspended_until < coalesce($2::timestamptz, 'infinity'))`,
 		userID, until)
 	return err
 }

@@ -1,0 +1,10 @@
+import { api } from '../../../shared/api/client';
+import type { Schema } from '../../../shared/api/schema';
+
+export function createReport(body: Schema<'CreateReportRequest'>) {
+  return api.post('/reports', { body });
+}
+
+export function blockUser(userId: string) {
+  return api.put('/blocks/{userId}', { path: { userId } });
+}
