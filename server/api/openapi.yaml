@@ -630,7 +630,7 @@ paths:
           x-oapi-codegen-extra-tags: {validate: 'min=0,max=1000000000'}
       responses:
         '200':
-          description: The number of replies that the user can see, up to 100.
+          description: The number of other users' replies that the user can see, up to 100.
           content:
             application/json:
               schema:
@@ -2760,16 +2760,17 @@ components:
         peak:
           $ref: '#/components/schemas/ReplyPeak'
     ReplyPeak:
+      description: A run of busy intervals. The indexes refer to `replyCounts`.
       type: object
       additionalProperties: false
-      required: [intervalIndex, intervalCount, replyCount]
+      required: [firstIndex, lastIndex, busiestIndex, replyCount]
       properties:
-        intervalIndex:
+        firstIndex:
           type: integer
-          description: The busiest interval of the peak.
-        intervalCount:
+        lastIndex:
           type: integer
-          description: The length of the peak.
+        busiestIndex:
+          type: integer
         replyCount:
           type: integer
     ServerMessage:

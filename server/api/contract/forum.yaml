@@ -209,7 +209,7 @@ paths:
           x-oapi-codegen-extra-tags: { validate: 'min=0,max=1000000000' }
       responses:
         '200':
-          description: The number of replies that the user can see, up to 100.
+          description: The number of other users' replies that the user can see, up to 100.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/NewReplyCount' }
@@ -572,12 +572,14 @@ components:
         reply: { $ref: '#/components/schemas/Reply' }
         peak: { $ref: '#/components/schemas/ReplyPeak' }
     ReplyPeak:
+      description: A run of busy intervals. The indexes refer to `replyCounts`.
       type: object
       additionalProperties: false
-      required: [intervalIndex, intervalCount, replyCount]
+      required: [firstIndex, lastIndex, busiestIndex, replyCount]
       properties:
-        intervalIndex: { type: integer, description: The busiest interval of the peak. }
-        intervalCount: { type: integer, description: The length of the peak. }
+        firstIndex: { type: integer }
+        lastIndex: { type: integer }
+        busiestIndex: { type: integer }
         replyCount: { type: integer }
     ServerMessage:
       oneOf: [{ $ref: '#/components/schemas/TopicChangedMessage' }]

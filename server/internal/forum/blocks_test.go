@@ -122,3 +122,16 @@ func TestQuoteInAHiddenTopicDoesNotNotify(t *testing.T) {
 
 	require.Empty(t, listForumNotifications(replier))
 }
+
+func TestTopicListShowsALiveRoomUnlessItsHostIsHidden(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	viewer, blocker, host := server.CreateUser(), server.CreateUser(), server.CreateUser()
+	topic := createTopic(viewer)
+	server.InsertBlock(blocker, host)
+
+	host.Post("/rooms", api.CreateRoomRequest{ID: uuid.New(), Title: "Half-time talk", CategoryID: topic.CategoryID, TopicID: &topic.ID}).RequireSuccess()
+
+	assert.True(t, listTopics(viewer, "").Items[0].HasLiveRoom)
+	assert.False(t, listTopics(blocker, "").Items[0].HasLiveRoom)
+}

@@ -63,17 +63,13 @@ func selectPeakReplies(statistics []replyStatistic, chart histogram) []highlight
 	for _, peak := range findPeaks(chart.counts) {
 		var candidates []replyStatistic
 		for _, statistic := range statistics {
-			if index := chart.getIndex(statistic.createdAt); peak.firstIndex <= index && index <= peak.lastIndex {
+			if index := chart.getIndex(statistic.createdAt); peak.FirstIndex <= index && index <= peak.LastIndex {
 				candidates = append(candidates, statistic)
 			}
 		}
 		highlights = append(highlights, highlight{
 			sequence: slices.MinFunc(candidates, compareByUpvotes).sequence,
-			peak: &api.ReplyPeak{
-				IntervalIndex: peak.busiestIndex,
-				IntervalCount: peak.lastIndex - peak.firstIndex + 1,
-				ReplyCount:    peak.replyCount,
-			},
+			peak:     &peak,
 		})
 	}
 	return highlights

@@ -45,8 +45,8 @@ func TestHighlightsShowTheMostUpvotedReplyOfEachBurst(t *testing.T) {
 	assert.Equal(t, 60, actual.IntervalSeconds)
 	require.Len(t, actual.Entries, 2)
 	assert.Equal(t, bursts[23][5].ID, actual.Entries[0].Reply.ID)
-	assert.Equal(t, &api.ReplyPeak{IntervalIndex: 23, IntervalCount: 1, ReplyCount: 8}, actual.Entries[0].Peak)
-	assert.Equal(t, 78, actual.Entries[1].Peak.IntervalIndex)
+	assert.Equal(t, &api.ReplyPeak{FirstIndex: 23, LastIndex: 23, BusiestIndex: 23, ReplyCount: 8}, actual.Entries[0].Peak)
+	assert.Equal(t, 78, actual.Entries[1].Peak.BusiestIndex)
 }
 
 func TestRemovedAndBlockedRepliesCountNowhereInHighlights(t *testing.T) {

@@ -5,6 +5,8 @@ import (
 	"math"
 	"slices"
 	"time"
+
+	"floodlight/internal/api"
 )
 
 const (
@@ -32,13 +34,6 @@ type histogram struct {
 	start    time.Time
 	interval time.Duration
 	counts   []int
-}
-
-// peak is a run of intervals, from firstIndex to lastIndex, with far more replies than usual.
-type peak struct {
-	firstIndex, lastIndex int
-	busiestIndex          int
-	replyCount            int
 }
 
 // getIndex returns the index of the interval that holds moment. It can be outside counts.
@@ -86,29 +81,30 @@ func chooseInterval(duration time.Duration) time.Duration {
 	return shortest.Truncate(longest) + longest
 }
 
-// findPeaks returns the largest peaks of counts, at most maxHighlights, in time order.
-func findPeaks(counts []int) []peak {
+// findPeaks returns the runs of intervals with far more replies than usual: the largest
+// maxHighlights of them, in time order.
+func findPeaks(counts []int) []api.ReplyPeak {
 	median := float64(slices.Sorted(slices.Values(counts))[(len(counts)-1)/2])
 	threshold := max(minPeakReplyCount, 2*median, median+peakDeviations*math.Sqrt(median))
 
-	var peaks []peak
+	var peaks []api.ReplyPeak
 	for index, count := range counts {
 		if float64(count) < threshold {
 			continue
 		}
-		if len(peaks) == 0 || peaks[len(peaks)-1].lastIndex < index-1 {
-			peaks = append(peaks, peak{firstIndex: index, busiestIndex: index})
+		if len(peaks) == 0 || peaks[len(peaks)-1].LastIndex < index-1 {
+			peaks = append(peaks, api.ReplyPeak{FirstIndex: index, BusiestIndex: index})
 		}
 		current := &peaks[len(peaks)-1]
-		current.lastIndex = index
-		current.replyCount += count
-		if count > counts[current.busiestIndex] {
-			current.busiestIndex = index
+		current.LastIndex = index
+		current.ReplyCount += count
+		if count > counts[current.BusiestIndex] {
+			current.BusiestIndex = index
 		}
 	}
 
-	slices.SortStableFunc(peaks, func(a, b peak) int { return cmp.Compare(b.replyCount, a.replyCount) })
+	slices.SortStableFunc(peaks, func(a, b api.ReplyPeak) int { return cmp.Compare(b.ReplyCount, a.ReplyCount) })
 	peaks = peaks[:min(len(peaks), maxHighlights)]
-	slices.SortFunc(peaks, func(a, b peak) int { return cmp.Compare(a.firstIndex, b.firstIndex) })
+	slices.SortFunc(peaks, func(a, b api.ReplyPeak) int { return cmp.Compare(a.FirstIndex, b.FirstIndex) })
 	return peaks
 }

@@ -6,28 +6,30 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+
+	"floodlight/internal/api"
 )
 
 func TestFindPeaks(t *testing.T) {
 	t.Parallel()
 	cases := map[string]struct {
 		counts   []int
-		expected []peak
+		expected []api.ReplyPeak
 	}{
 		"one interval":          {[]int{60}, nil},
 		"steady with noise":     {[]int{5, 7, 4, 9, 6, 3, 8, 5, 10, 6}, nil},
 		"a few replies at once": {[]int{0, 0, 3, 0, 0, 1, 0}, nil},
 		"two bursts": {
 			[]int{1, 9, 1, 0, 1, 2, 12, 1},
-			[]peak{{firstIndex: 1, lastIndex: 1, busiestIndex: 1, replyCount: 9}, {firstIndex: 6, lastIndex: 6, busiestIndex: 6, replyCount: 12}},
+			[]api.ReplyPeak{{FirstIndex: 1, LastIndex: 1, BusiestIndex: 1, ReplyCount: 9}, {FirstIndex: 6, LastIndex: 6, BusiestIndex: 6, ReplyCount: 12}},
 		},
 		"a burst across intervals": {
 			[]int{1, 1, 8, 20, 6, 1, 0, 1, 1},
-			[]peak{{firstIndex: 2, lastIndex: 4, busiestIndex: 3, replyCount: 34}},
+			[]api.ReplyPeak{{FirstIndex: 2, LastIndex: 4, BusiestIndex: 3, ReplyCount: 34}},
 		},
 		"a burst in a busy topic": {
 			[]int{90, 110, 100, 150, 300, 95},
-			[]peak{{firstIndex: 4, lastIndex: 4, busiestIndex: 4, replyCount: 300}},
+			[]api.ReplyPeak{{FirstIndex: 4, LastIndex: 4, BusiestIndex: 4, ReplyCount: 300}},
 		},
 	}
 	for name, testCase := range cases {
@@ -44,7 +46,7 @@ func TestFindPeaksKeepsTheTenLargestInTimeOrder(t *testing.T) {
 
 	var actual []int
 	for _, found := range findPeaks(counts) {
-		actual = append(actual, found.replyCount)
+		actual = append(actual, found.ReplyCount)
 	}
 
 	assert.Equal(t, []int{13, 14, 15, 16, 17, 18, 19, 20, 21, 22}, actual)

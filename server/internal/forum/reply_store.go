@@ -68,7 +68,7 @@ func countRepliesAfter(ctx context.Context, q database.Querier, viewerID, topicI
 	row, err := findRequiredRow[api.NewReplyCount](ctx, q, "topic", `
 		SELECT (
 			SELECT count(*) FROM (
-				SELECT FROM replies WHERE topic_id = $2 AND sequence > $3 AND `+isReplyVisible+` ORDER BY sequence LIMIT $4
+				SELECT FROM replies WHERE topic_id = $2 AND sequence > $3 AND author_id <> $1 AND `+isReplyVisible+` ORDER BY sequence LIMIT $4
 			) AS visible
 		) AS count
 		FROM topics WHERE id = $2 AND `+isTopicVisible, viewerID, topicID, sequence, maxNewReplyCount)

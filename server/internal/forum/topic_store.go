@@ -60,7 +60,7 @@ func listTopics(ctx context.Context, q database.Querier, viewerID, categoryID uu
 			)) AS new_reply_count,
 			(SELECT true FROM polls WHERE topic_id = topics.id) IS NOT NULL AS has_poll,
 			(SELECT true FROM image_attachments WHERE content_id = topics.id AND content_type = 'topic' LIMIT 1) IS NOT NULL AS has_images,
-			false AS has_live_room,
+			coalesce((SELECT host_id NOT IN (SELECT hidden_id FROM hidden) FROM rooms WHERE topic_id = topics.id AND state = 'live'), false) AS has_live_room,
 			last_reply_at, position
 		FROM topics
 		WHERE category_id = $5 AND NOT removed AND (last_reply_at, position) < ($1, $2)

@@ -1,5 +1,5 @@
-import { UnavailableScreen } from '../../shared/components/states/UnavailableState';
 import type { Feature } from '../../shared/navigation/types';
+import { SearchScreen } from './screens/SearchScreen';
 
 export interface SearchParamList {
   Search: undefined;
@@ -7,6 +7,6 @@ export interface SearchParamList {
 
 export const searchFeature: Feature<SearchParamList> = {
   routes: {
-    Search: { component: UnavailableScreen, path: 'search' },
+    Search: { component: SearchScreen, path: 'search' },
   },
 };

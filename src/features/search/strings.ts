@@ -1,3 +1,10 @@
 export const searchStrings = {
-  title: 'Search',
+  label: 'Search Floodlight',
+  scope: 'What to search',
+  scopes: { topic: 'Topics', reply: 'Replies', user: 'People' },
+  startTitle: 'Find it again',
+  startMessage: 'Search for a topic, something somebody said, or another fan.',
+  noResults: { topic: 'No topics found', reply: 'No replies found' },
+  noResultsMessage: 'Check the spelling, or try fewer words.',
+  inTopic: 'In {{title}}',
 } as const;

@@ -1,20 +1,36 @@
 import { useTranslation } from 'react-i18next';
+import { categoriesKey, useCategories } from '../../../shared/api/useCategories';
 import { Screen } from '../../../shared/components/layout/Screen';
-import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
 import { TabHeader } from '../../../shared/components/layout/TabHeader';
+import { QueryList } from '../../../shared/components/lists/QueryList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
+import { CardListSkeleton } from '../../../shared/components/states/Skeleton';
+import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
+import { CategoryCard } from '../components/list/CategoryCard';
+import { RejectedReplies } from '../components/list/RejectedReplies';
 
 export function ForumScreen() {
   const { t } = useTranslation('forum');
+  const query = useCategories();
+  useRefetchOnFocus(categoriesKey);
+
   return (
     <Screen header={<TabHeader title={t('title')} />}>
-      <ScrollContent>
-        <EmptyState
-          icon="newspaper-outline"
-          title={t('empty.title')}
-          message={t('empty.message')}
-        />
-      </ScrollContent>
+      <QueryList
+        query={query}
+        items={query.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <CategoryCard category={item} />}
+        ListHeaderComponent={RejectedReplies}
+        skeleton={<CardListSkeleton />}
+        empty={
+          <EmptyState
+            icon="newspaper-outline"
+            title={t('categories.emptyTitle')}
+            message={t('categories.emptyMessage')}
+          />
+        }
+      />
     </Screen>
   );
 }

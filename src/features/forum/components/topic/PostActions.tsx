@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '../../../../shared/components/Chip';
+import { formatCompactCount } from '../../../../shared/format/numbers';
+import { getDisplayName } from '../../../../shared/format/users';
+import { useQueuedState } from '../../../../shared/offline/useQueuedWrites';
+import { enqueueWrite } from '../../../../shared/offline/writeQueue';
+import { useAccountId } from '../../../../shared/session/sessionStore';
+import { getPostKey, type PostReference, upvoteWrite } from '../../services/forumWrites';
+import type { Reply } from '../../types';
+
+interface PostActionsProps extends PostReference {
+  post: Pick<Reply, 'author' | 'upvotes' | 'isUpvoted'>;
+  onQuote: () => void;
+  trailing?: ReactNode;
+}
+
+/** Upvote and Quote. The author sees their post's upvotes, and cannot add one. */
+export function PostActions({ post, onQuote, trailing, ...reference }: PostActionsProps) {
+  const { t } = useTranslation('forum');
+  const isOwn = post.author.id === useAccountId();
+  const isUpvoted = useQueuedState(upvoteWrite, getPostKey(reference))?.isUpvoted ?? post.isUpvoted;
+  const count = post.upvotes + Number(isUpvoted) - Number(post.isUpvoted);
+
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <Chip
+        role="checkbox"
+        icon="arrow-up"
+        label={count > 0 || isOwn ? formatCompactCount(count) : t('post.upvote')}
+        accessibilityLabel={t(isOwn ? 'post.upvoteCount' : 'post.upvoteLabel', { count })}
+        isSelected={isUpvoted}
+        isDisabled={isOwn}
+        onPress={() => enqueueWrite(upvoteWrite, { ...reference, isUpvoted: !isUpvoted })}
+      />
+      <Chip
+        icon="return-up-back"
+        label={t('post.quote')}
+        accessibilityLabel={t('post.quoteLabel', { name: getDisplayName(post.author) })}
+        onPress={onQuote}
+      />
+      <View className="flex-1 items-end">{trailing}</View>
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { fieldLimits } from '../../../../shared/api/fieldLimits';
+import { ComposerBar } from '../../../../shared/components/forms/ComposerBar';
+import type { InputHandle } from '../../../../shared/components/forms/Input';
+import { showErrorToast } from '../../../../shared/components/toast/toastStore';
+import { getDisplayName } from '../../../../shared/format/users';
+import { useDraft } from '../../../../shared/offline/drafts';
+import { enqueueWrite } from '../../../../shared/offline/writeQueue';
+import { emptyReplyDraft, getReplyDraftKey } from '../../services/forumDrafts';
+import { replyWrite } from '../../services/forumWrites';
+import { editReply } from '../../services/postActions';
+import type { Topic } from '../../types';
+import { ComposerBanner } from './ComposerBanner';
+
+interface ReplyComposerProps {
+  topic: Topic;
+  inputRef: Ref<InputHandle>;
+  onSend: () => void;
+}
+
+export function ReplyComposer({ topic, inputRef, onSend }: ReplyComposerProps) {
+  const { t } = useTranslation(['forum', 'common']);
+  const { draft, updateDraft, clearDraft } = useDraft(getReplyDraftKey(topic.id), emptyReplyDraft);
+  const { text, quote, edit } = draft;
+  const endEdit = () => updateDraft({ edit: undefined });
+  const saving = useMutation({
+    mutationFn: (change: { replyId: string; text: string }) =>
+      editReply(change.replyId, change.text),
+    onSuccess: endEdit,
+    onError: showErrorToast,
+  });
+  const barProps = { label: t('composer.label'), maxLength: fieldLimits.replyBody.max, inputRef };
+
+  function sendReply() {
+    enqueueWrite(replyWrite, {
+      topicId: topic.id,
+      topicTitle: topic.title,
+      body: text.trim(),
+      quote,
+    });
+    clearDraft();
+    onSend();
+  }
+
+  if (edit) {
+    return (
+      <ComposerBar
+        {...barProps}
+        value={edit.text}
+        onChangeText={(value) => updateDraft({ edit: { ...edit, text: value } })}
+        onSend={() => saving.mutate(edit)}
+        isBusy={saving.isPending}
+        sendIcon="checkmark"
+        sendLabel={t('common:actions.save')}
+        banner={
+          <ComposerBanner
+            icon="create-outline"
+            title={t('composer.editing')}
+            closeLabel={t('composer.cancelEdit')}
+            onClose={endEdit}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <ComposerBar
+      {...barProps}
+      value={text}
+      onChangeText={(value) => updateDraft({ text: value })}
+      onSend={sendReply}
+      banner={
+        quote && (
+          <ComposerBanner
+            icon="return-up-back"
+            title={t('composer.quoting', { name: getDisplayName(quote.source.author) })}
+            text={quote.source.excerpt}
+            closeLabel={t('composer.removeQuote')}
+            onClose={() => updateDraft({ quote: undefined })}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../../shared/api/apiError';
+import { getErrorMessage } from '../../../shared/api/getErrorMessage';
+import { Button } from '../../../shared/components/Button';
+import { ErrorText } from '../../../shared/components/forms/ErrorText';
+import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
+import { FormScreen } from '../../../shared/components/layout/FormScreen';
+import { UnavailableScreen } from '../../../shared/components/states/UnavailableState';
+import { useDiscardConfirmation } from '../../../shared/hooks/useDiscardConfirmation';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { TopicFields } from '../components/form/TopicFields';
+import { useTopic } from '../hooks/useForumQueries';
+import { invalidateTopic } from '../services/forumCache';
+import { editTopic } from '../services/postActions';
+import { createTopicSchema, type TopicValues, toTopicValues } from '../topicForm';
+import type { Topic } from '../types';
+
+function EditTopicForm({ topic }: { topic: Topic }) {
+  const { t } = useTranslation(['forum', 'common']);
+  const navigation = useNavigation();
+  const { control, handleSubmit, setValue, formState } = useForm<TopicValues>({
+    defaultValues: toTopicValues(topic),
+    resolver: zodResolver(createTopicSchema(topic.poll)),
+  });
+  const { mutate, isPending, isSuccess, error } = useMutation({
+    mutationFn: (values: TopicValues) => editTopic(topic.id, values),
+    onError(failure) {
+      // The poll was voted on or closed meanwhile. With its stored values, the rest can be saved.
+      if (hasErrorCode(failure, 'pollLocked', 'pollClosed')) {
+        setValue('hasPoll', true);
+        setValue('poll', toTopicValues(topic).poll);
+        invalidateTopic(topic.id);
+      }
+    },
+  });
+
+  useDiscardConfirmation(formState.isDirty && !isSuccess);
+  useEffect(() => {
+    if (isSuccess) {
+      navigation.goBack();
+    }
+  }, [isSuccess, navigation]);
+
+  return (
+    <FormScreen
+      header={<DetailHeader title={t('form.editTitle')} subtitle={topic.categoryName} />}
+      footer={
+        <>
+          <ErrorText message={error ? getErrorMessage(error) : undefined} />
+          <Button
+            label={t('common:actions.save')}
+            isBusy={isPending || isSuccess}
+            onPress={() => void handleSubmit((values) => mutate(values))()}
+          />
+        </>
+      }
+    >
+      <TopicFields control={control} storedPoll={topic.poll} />
+    </FormScreen>
+  );
+}
+
+export function EditTopicScreen({ route }: ScreenProps<'EditTopic'>) {
+  const topic = useTopic(route.params.topicId).data;
+  return topic ? <EditTopicForm topic={topic} /> : <UnavailableScreen />;
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
+import { Screen } from '../../../shared/components/layout/Screen';
+import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
+import { QueryFallback } from '../../../shared/components/states/QueryFallback';
+import { UnavailableState } from '../../../shared/components/states/UnavailableState';
+import type { ScreenProps } from '../../../shared/navigation/types';
+import { useDraft } from '../../../shared/offline/drafts';
+import { TopicSkeleton } from '../components/Skeletons';
+import { TopicThread } from '../components/topic/TopicThread';
+import { useTopic } from '../hooks/useForumQueries';
+import { emptyReplyDraft, getReplyDraftKey } from '../services/forumDrafts';
+import { copyText } from '../services/postActions';
+
+/** Offers the text of a reply that can no longer be posted. */
+function UnavailableTopic({ topicId }: { topicId: string }) {
+  const { t } = useTranslation('forum');
+  const { text } = useDraft(getReplyDraftKey(topicId), emptyReplyDraft).draft;
+  const copyAction = { label: t('topic.copyDraft'), onPress: () => void copyText(text) };
+
+  return (
+    <UnavailableState
+      title={t('topic.unavailableTitle')}
+      secondaryAction={text ? copyAction : undefined}
+    />
+  );
+}
+
+export function TopicScreen({ route: { params } }: ScreenProps<'Topic'>) {
+  const query = useTopic(params.topicId);
+
+  if (query.data) {
+    return <TopicThread key={params.topicId} topic={query.data} link={params} />;
+  }
+  return (
+    <Screen header={<DetailHeader />}>
+      <ScrollContent>
+        <QueryFallback
+          query={query}
+          skeleton={<TopicSkeleton />}
+          unavailable={<UnavailableTopic topicId={params.topicId} />}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import { hasErrorCode } from '../../../shared/api/apiError';
+import { prependPagedItem } from '../../../shared/api/cacheUpdates';
+import { api } from '../../../shared/api/client';
+import { queryClient } from '../../../shared/api/queryClient';
+import type { Schema } from '../../../shared/api/schema';
+import { categoriesKey } from '../../../shared/api/useCategories';
+import type { WriteType } from '../../../shared/offline/writeType';
+import { addOwnReply } from '../replyWindow';
+import { type TopicValues, toTopicRequest } from '../topicForm';
+import type { Poll, QuoteDraft, Reply, Topic, TopicSummary } from '../types';
+import {
+  forumKeys,
+  invalidateLists,
+  invalidateTopic,
+  updateReply,
+  updateReplyWindow,
+  updateTopic,
+} from './forumCache';
+
+export interface TopicPayload {
+  categoryId: string;
+  values: TopicValues;
+}
+
+export interface ReplyPayload {
+  topicId: string;
+  topicTitle: string;
+  body: string;
+  quote?: QuoteDraft;
+}
+
+/** Names a topic's opening post, or with `replyId` one of its replies. */
+export interface PostReference {
+  topicId: string;
+  replyId?: string;
+}
+
+function toSummary({
+  id,
+  title,
+  author,
+  replyCount,
+  lastReplyAt,
+  poll,
+  images,
+}: Topic): TopicSummary {
+  const flags = { hasPoll: poll !== undefined, hasImages: images.length > 0, hasLiveRoom: false };
+  return { id, title, author, replyCount, lastReplyAt, newReplyCount: 0, ...flags };
+}
+
+export const topicWrite: WriteType<TopicPayload, Topic> = {
+  name: 'topic',
+  send: ({ id, payload: { categoryId, values } }) =>
+    api.post('/topics', { body: { id, categoryId, ...toTopicRequest(values) } }),
+  onSuccess(topic) {
+    prependPagedItem(forumKeys.topicList(topic.categoryId), toSummary(topic));
+    void queryClient.invalidateQueries({ queryKey: categoriesKey });
+  },
+};
+
+export const replyWrite: WriteType<ReplyPayload, Reply> = {
+  name: 'reply',
+  send: ({ id, payload: { topicId, body, quote } }) =>
+    api.post('/topics/{topicId}/replies', {
+      path: { topicId },
+      body: { id, body, quotedReplyId: quote?.replyId, quotesTopic: quote && !quote.replyId },
+    }),
+  onSuccess(reply) {
+    updateReplyWindow(reply.topicId, (window) => addOwnReply(window, reply));
+    invalidateTopic(reply.topicId);
+    invalidateLists();
+  },
+};
+
+export function getPostKey({ topicId, replyId = '' }: PostReference): string {
+  return `${topicId}/${replyId}`;
+}
+
+export const upvoteWrite: WriteType<
+  PostReference & { isUpvoted: boolean },
+  Schema<'UpvoteState'>
+> = {
+  name: 'upvote',
+  getStateKey: getPostKey,
+  send({ payload: { topicId, replyId, isUpvoted } }) {
+    if (replyId) {
+      const options = { path: { replyId } };
+      return isUpvoted
+        ? api.put('/replies/{replyId}/upvote', options)
+        : api.delete('/replies/{replyId}/upvote', options);
+    }
+    const options = { path: { topicId } };
+    return isUpvoted
+      ? api.put('/topics/{topicId}/upvote', options)
+      : api.delete('/topics/{topicId}/upvote', options);
+  },
+  onSuccess(state, { payload: { topicId, replyId } }) {
+    if (replyId) {
+      updateReply(topicId, replyId, state);
+    } else {
+      updateTopic(topicId, state);
+    }
+  },
+};
+
+export const voteWrite: WriteType<{ topicId: string; optionIds: string[] }, Poll> = {
+  name: 'pollVote',
+  getStateKey: ({ topicId }) => topicId,
+  async send({ payload: { topicId, optionIds } }) {
+    try {
+      return await api.put('/topics/{topicId}/vote', { path: { topicId }, body: { optionIds } });
+    } catch (error) {
+      if (hasErrorCode(error, 'pollClosed', 'pollChanged')) {
+        invalidateTopic(topicId);
+      }
+      throw error;
+    }
+  },
+  onSuccess: (poll, { payload }) => updateTopic(payload.topicId, { poll }),
+};
