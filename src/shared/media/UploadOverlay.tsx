@@ -17,7 +17,10 @@ export function UploadOverlay({ photoId, onRetry }: UploadOverlayProps) {
 
   if (upload?.status === 'uploading') {
     return (
-      <View className="absolute inset-0 justify-center bg-black/40 px-[20%]">
+      <View className="absolute inset-0 justify-center gap-1.5 bg-backdrop px-[20%]">
+        <Text aria-hidden variant="metaStrong" className="text-center">
+          {t('percent', { percent: Math.round(upload.progress * 100) })}
+        </Text>
         <ProgressBar label={t('uploading')} progress={upload.progress} />
       </View>
     );

@@ -6,6 +6,7 @@ export const mediaStrings = {
   removePhoto: 'Remove photo {{number}}',
   retryUpload: 'Retry upload',
   uploading: 'Uploading',
+  percent: '{{percent}}%',
   pickerFailed: 'Your photos couldn’t be opened. Try again.',
   unreadable_one: 'A file couldn’t be read as a photo and was left out.',
   unreadable_other: '{{count}} files couldn’t be read as photos and were left out.',

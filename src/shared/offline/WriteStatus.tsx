@@ -12,7 +12,7 @@ import type { QueuedWrite } from './writeType';
 interface WriteStatusProps {
   write: QueuedWrite;
   /** Puts the write's text and photos back into a composer. The write then leaves the queue. */
-  onEdit: () => void;
+  onEdit?: () => void;
   align?: 'start' | 'end';
 }
 
@@ -31,7 +31,7 @@ export function WriteStatus({ write, onEdit, align = 'start' }: WriteStatusProps
   const pendingText = t(isOnline ? 'sending' : 'waitingForNetwork');
 
   function editWrite() {
-    onEdit();
+    onEdit?.();
     removeWrite(write.id);
   }
 
@@ -53,7 +53,7 @@ export function WriteStatus({ write, onEdit, align = 'start' }: WriteStatusProps
             label={t('common:actions.retry')}
             onPress={() => retryWrite(write.id)}
           />
-          {status === 'rejected' && (
+          {status === 'rejected' && onEdit && (
             <Button
               variant="secondary"
               size="small"

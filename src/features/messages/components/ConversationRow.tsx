@@ -3,7 +3,6 @@ import { isToday } from 'date-fns/isToday';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Schema } from '../../../shared/api/schema';
 import { Card } from '../../../shared/components/Card';
 import { CountBadge } from '../../../shared/components/CountBadge';
 import { Icon } from '../../../shared/components/Icon';
@@ -12,9 +11,10 @@ import { Avatar } from '../../../shared/components/users/Avatar';
 import { formatDay, formatTime } from '../../../shared/format/time';
 import { getDisplayName } from '../../../shared/format/users';
 import { useConversationPreview } from '../hooks/useConversationPreview';
+import type { ConversationListItem } from '../hooks/useConversations';
 
 interface ConversationRowProps {
-  conversation: Schema<'Conversation'>;
+  conversation: ConversationListItem;
 }
 
 export const ConversationRow = memo(function ConversationRow({

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { fieldLimits } from '../../../shared/api/fieldLimits';
+import type { Schema } from '../../../shared/api/schema';
 import { ComposerBar } from '../../../shared/components/forms/ComposerBar';
 import { IconButton } from '../../../shared/components/IconButton';
 import { AttachmentStrip } from '../../../shared/media/AttachmentStrip';
@@ -13,17 +14,17 @@ import { MessageEditBar } from './MessageEditBar';
 
 const maxAttachedPhotoCount = 6;
 
-export function MessageComposer({ peerId }: { peerId: string }) {
+export function MessageComposer({ peer }: { peer: Schema<'UserSummary'> }) {
   const { t } = useTranslation('messages');
-  const { draft, updateDraft, clearDraft } = useMessageDraft(peerId);
-  const { reportTyping, resetTyping } = useTypingReport(peerId);
+  const { draft, updateDraft, clearDraft } = useMessageDraft(peer.id);
+  const { reportTyping, resetTyping } = useTypingReport(peer.id);
   const { text, photos, edit } = draft;
 
   if (edit) {
     return (
       <MessageEditBar
         key={edit.messageId}
-        peerId={peerId}
+        peerId={peer.id}
         edit={edit}
         onChange={(changedEdit) => updateDraft({ edit: changedEdit })}
       />
@@ -42,9 +43,9 @@ export function MessageComposer({ peerId }: { peerId: string }) {
   // A message holds one photo, so each is its own message and the text goes with the last.
   function sendDraft() {
     for (const photo of photos.slice(0, -1)) {
-      enqueueWrite(sendMessageWrite, { peerId, text: '' }, [photo]);
+      enqueueWrite(sendMessageWrite, { peer, text: '' }, [photo]);
     }
-    enqueueWrite(sendMessageWrite, { peerId, text: text.trim() }, photos.slice(-1));
+    enqueueWrite(sendMessageWrite, { peer, text: text.trim() }, photos.slice(-1));
     clearDraft();
     resetTyping();
     // Someone who has just sent a message expects an answer, which explains the system's prompt.

@@ -19,7 +19,11 @@ interface MessageListProps {
   query: PagedQuery<Schema<'Message'>>;
 }
 
-const scrollAnchoring = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const scrollAnchoring = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
 
 function isScrolledAway({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
   return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
@@ -62,7 +66,7 @@ export function MessageList({ thread, rows, query }: MessageListProps) {
           </View>
         );
       case 'queued':
-        return <QueuedMessageRow write={row.write} />;
+        return <QueuedMessageRow write={row.write} isEditable={!peer.isDeleted} />;
       case 'sent':
         return (
           <SentMessageRow
@@ -85,7 +89,9 @@ export function MessageList({ thread, rows, query }: MessageListProps) {
         renderItem={renderRow}
         ListHeaderComponent={
           <PagingIndicator
-            isLoading={query.isFetchingNextPage}
+            isLoading={
+              query.isFetchingNextPage || (query.hasNextPage && !query.isFetchNextPageError)
+            }
             hasFailed={query.isFetchNextPageError}
             onRetry={loadOlderMessages}
           />

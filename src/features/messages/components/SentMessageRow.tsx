@@ -6,7 +6,7 @@ import type { Schema } from '../../../shared/api/schema';
 import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { formatTime } from '../../../shared/format/time';
-import { showSentMessageMenu } from '../services/messageMenus';
+import { showSentMessageMenu } from './messageMenus';
 import { MessageBubble } from './MessageBubble';
 
 interface SentMessageRowProps {

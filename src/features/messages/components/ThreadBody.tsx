@@ -19,8 +19,8 @@ export function ThreadBody({ thread }: { thread: Schema<'Thread'> }) {
   const queuedMessages = useQueuedMessages(thread.peer.id);
   const messages = query.data;
   const rows = useMemo(
-    () => buildThreadRows(messages ?? [], queuedMessages),
-    [messages, queuedMessages],
+    () => buildThreadRows(messages ?? [], queuedMessages, query.hasNextPage),
+    [messages, queuedMessages, query.hasNextPage],
   );
   useReadReceipt(thread, messages?.[0]);
 

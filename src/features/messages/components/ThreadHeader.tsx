@@ -6,6 +6,8 @@ import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { showMenu } from '../../../shared/components/sheet/showMenu';
 import { UserRow } from '../../../shared/components/users/UserRow';
 import { useOpenProfile } from '../../../shared/navigation/useOpenProfile';
+import { showReportSheet } from '../../safety/components/showReportSheet';
+import { confirmBlock } from '../../safety/services/confirmBlock';
 import { useIsPeerTyping } from '../store/typingStore';
 
 export function ThreadHeader({ peer }: { peer: Schema<'UserSummary'> }) {
@@ -22,6 +24,12 @@ export function ThreadHeader({ peer }: { peer: Schema<'UserSummary'> }) {
     );
   }
 
+  async function blockPeer() {
+    if (await confirmBlock(peer)) {
+      navigation.goBack();
+    }
+  }
+
   function showThreadMenu() {
     showMenu({
       title: peer.displayName,
@@ -30,6 +38,18 @@ export function ThreadHeader({ peer }: { peer: Schema<'UserSummary'> }) {
           label: t('thread.viewProfile'),
           icon: 'person-outline',
           onPress: () => openProfile(peer.id),
+        },
+        {
+          label: t('thread.report'),
+          icon: 'flag-outline',
+          isDestructive: true,
+          onPress: () => showReportSheet({ type: 'user', id: peer.id }),
+        },
+        {
+          label: t('thread.block'),
+          icon: 'ban-outline',
+          isDestructive: true,
+          onPress: () => void blockPeer(),
         },
       ],
     });

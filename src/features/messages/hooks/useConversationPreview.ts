@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import type { Schema } from '../../../shared/api/schema';
 import type { IconName } from '../../../shared/components/Icon';
 import type { ColorName } from '../../../shared/theme/tokens';
 import { useIsPeerTyping } from '../store/typingStore';
 import { useMessageDraft } from '../store/messageDraft';
+import type { ConversationListItem } from './useConversations';
 import { useQueuedMessages } from './useThread';
 
 interface ConversationPreview {
@@ -17,7 +17,7 @@ export function useConversationPreview({
   peer,
   lastMessage,
   unreadCount,
-}: Schema<'Conversation'>): ConversationPreview {
+}: ConversationListItem): ConversationPreview {
   const { t } = useTranslation('messages');
   const isPeerTyping = useIsPeerTyping(peer.id);
   const queuedMessages = useQueuedMessages(peer.id);

@@ -1,26 +1,43 @@
 import { useMemo } from 'react';
+import type { Schema } from '../../../shared/api/schema';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
+import { useQueuedWrites } from '../../../shared/offline/useQueuedWrites';
 import { messageKeys } from '../services/messageCache';
 import { listConversations } from '../services/messagesApi';
+import { type QueuedMessage, sendMessageWrite } from '../services/sendMessageWrite';
 
-/** By latest message. Events can add an emptied conversation, or one that a later page repeats. */
+export type ConversationListItem = Pick<
+  Schema<'Conversation'>,
+  'peer' | 'lastMessage' | 'lastMessageAt' | 'unreadCount'
+>;
+
+/** One item per peer with a stored or a queued message, by latest message. */
+function buildListItems(
+  conversations: ConversationListItem[],
+  queuedMessages: QueuedMessage[],
+): ConversationListItem[] {
+  const items = new Map<string, ConversationListItem>();
+  for (const { payload, createdAt } of queuedMessages) {
+    items.set(payload.peer.id, { peer: payload.peer, lastMessageAt: createdAt, unreadCount: 0 });
+  }
+  for (const conversation of conversations.filter(({ lastMessage }) => lastMessage)) {
+    items.set(conversation.peer.id, conversation);
+  }
+  return Array.from(items.values()).sort(
+    (first, second) => Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt),
+  );
+}
+
 export function useConversations() {
   const query = usePagedQuery({
     queryKey: messageKeys.conversations,
     fetchPage: listConversations,
     isPersisted: true,
   });
-  const { data } = query;
+  const queuedMessages = useQueuedWrites(sendMessageWrite);
   const conversations = useMemo(
-    () =>
-      data
-        ?.filter(
-          (item, index) => item.lastMessage && data.findIndex(({ id }) => id === item.id) === index,
-        )
-        .sort(
-          (first, second) => Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt),
-        ),
-    [data],
+    () => query.data && buildListItems(query.data, queuedMessages),
+    [query.data, queuedMessages],
   );
   return { query, conversations };
 }

@@ -33,5 +33,5 @@ export function useMessages(peerId: string) {
 }
 
 export function useQueuedMessages(peerId: string): QueuedMessage[] {
-  return useQueuedWrites(sendMessageWrite, (payload) => payload.peerId === peerId);
+  return useQueuedWrites(sendMessageWrite, (payload) => payload.peer.id === peerId);
 }

@@ -139,6 +139,15 @@ describe('long press', () => {
     expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 
+  it("reports the peer's message", async () => {
+    await openThread([buildMessage({ senderId: peer.id, text: 'Gate 4' })]);
+
+    fireEvent(screen.getByText('Gate 4'), 'longPress');
+    await pressButton('Report');
+
+    expect(await screen.findByText('Report this message')).toBeOnTheScreen();
+  });
+
   it('keeps the text of an edit that fails', async () => {
     environment.server.on('PATCH /messages/{id}', failWith(403, 'recipientUnavailable'));
     await openThread([buildOwnMessage({ text: 'Gate 4' })]);
@@ -236,6 +245,20 @@ it('says that a hidden peer is unavailable', async () => {
   await renderApp(environment, { route: `/messages/${peer.id}` });
 
   expect(await screen.findByText('Conversation unavailable')).toBeOnTheScreen();
+});
+
+it('keeps a rejected message in a thread that has become unavailable', async () => {
+  environment.server.on(sendRoute, failWith(403, 'recipientUnavailable'));
+  await openThread();
+  await sendText('Anyone there?');
+  await screen.findByText(/^Not sent/);
+  environment.server.on(`GET /conversations/${peer.id}`, failWith(404, 'notFound'));
+
+  screen.unmount();
+  await renderApp(environment, { route: `/messages/${peer.id}` });
+
+  await screen.findByText('Conversation unavailable');
+  expect(screen.getByText('Anyone there?')).toBeOnTheScreen();
 });
 
 it('opens the games lobby with the peer as opponent', async () => {

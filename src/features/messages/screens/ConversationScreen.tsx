@@ -9,13 +9,15 @@ import { Text } from '../../../shared/components/Text';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { MessageComposer } from '../components/MessageComposer';
 import { ThreadSkeleton } from '../components/MessageSkeletons';
+import { QueuedMessageRow } from '../components/QueuedMessageRow';
 import { ThreadBody } from '../components/ThreadBody';
 import { ThreadHeader } from '../components/ThreadHeader';
-import { useThread } from '../hooks/useThread';
+import { useQueuedMessages, useThread } from '../hooks/useThread';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const { t } = useTranslation('messages');
   const { query, thread } = useThread(route.params.userId);
+  const queuedMessages = useQueuedMessages(route.params.userId);
 
   if (!thread) {
     return (
@@ -31,6 +33,9 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
               />
             }
           />
+          {queuedMessages.map((write) => (
+            <QueuedMessageRow key={write.id} write={write} isEditable={false} />
+          ))}
         </ScrollContent>
       </Screen>
     );
@@ -44,7 +49,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
       </Text>
     </BottomBar>
   ) : (
-    <MessageComposer peerId={peer.id} />
+    <MessageComposer peer={peer} />
   );
 
   return (

@@ -4,6 +4,8 @@ import { createEnvironment, type Environment } from '../../../../test/environmen
 import { buildConversation, buildMessage } from '../../../../test/messageBuilders';
 import { getCurrentRoute, navigateTo, renderApp } from '../../../../test/renderApp';
 import type { Schema } from '../../../shared/api/schema';
+import { enqueueWrite } from '../../../shared/offline/writeQueue';
+import { sendMessageWrite } from '../services/sendMessageWrite';
 
 const leo = buildUser({ displayName: 'Leo Brandt' });
 const noor = buildUser({ displayName: 'Noor Haddad' });
@@ -42,6 +44,27 @@ it('updates the tab badge when a message arrives', async () => {
   });
 
   expect(await screen.findByRole('tab', { name: 'Messages, 1 new' })).toBeOnTheScreen();
+});
+
+it('lists a first message that is still queued after a restart', async () => {
+  await openList([]);
+  await screen.findByText('No messages yet');
+  await environment.setOnline(false);
+  enqueueWrite(sendMessageWrite, { peer: leo, text: 'Hello' });
+
+  screen.unmount();
+  await openList([]);
+
+  expect(await screen.findByRole('button', { name: /^Leo Brandt, You: Hello/ })).toBeOnTheScreen();
+});
+
+it('suggests friends before anything is typed', async () => {
+  environment.server.on(`GET /users/${environment.account.id}/friends`, { items: [noor] });
+  await openList([]);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'New message' }));
+
+  expect(await screen.findByRole('button', { name: /^Noor Haddad/ })).toBeOnTheScreen();
 });
 
 it('opens a thread with a user who is found by name', async () => {

@@ -20,7 +20,7 @@ export function MessagesScreen() {
       <PagedList
         query={query}
         items={conversations}
-        keyExtractor={(conversation) => conversation.id}
+        keyExtractor={(conversation) => conversation.peer.id}
         renderItem={({ item }) => <ConversationRow conversation={item} />}
         gap={10}
         hasFloatingButton

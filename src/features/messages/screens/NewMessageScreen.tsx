@@ -1,16 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Schema } from '../../../shared/api/schema';
 import { SearchField } from '../../../shared/components/forms/SearchField';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../shared/components/layout/Screen';
-import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
-import { EmptyState } from '../../../shared/components/states/EmptyState';
 import type { ScreenProps } from '../../../shared/navigation/types';
+import { SuggestedPeers } from '../components/SuggestedPeers';
 import { UserSearchResults } from '../components/UserSearchResults';
 
 export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>) {
   const { t } = useTranslation('messages');
   const [text, setText] = useState('');
+  const openThread = (user: Schema<'UserSummary'>) =>
+    navigation.replace('Conversation', { userId: user.id });
 
   return (
     <Screen header={<DetailHeader title={t('newMessage')} />}>
@@ -22,18 +24,9 @@ export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>) {
         className="mx-gutter mb-4"
       />
       {text.trim() ? (
-        <UserSearchResults
-          text={text}
-          onSelect={(user) => navigation.replace('Conversation', { userId: user.id })}
-        />
+        <UserSearchResults text={text} onSelect={openThread} />
       ) : (
-        <ScrollContent>
-          <EmptyState
-            icon="people-outline"
-            title={t('search.promptTitle')}
-            message={t('search.promptMessage')}
-          />
-        </ScrollContent>
+        <SuggestedPeers onSelect={openThread} />
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { buildUser } from '../../../../test/builders';
 import { buildMessage } from '../../../../test/messageBuilders';
 import { buildThreadRows } from './buildThreadRows';
 import type { QueuedMessage } from './sendMessageWrite';
@@ -6,7 +7,7 @@ const getLocalTime = (day: number, hour: number, minute = 0) =>
   new Date(2027, 0, day, hour, minute).toISOString();
 
 function buildQueuedMessage(id: string, createdAt: string): QueuedMessage {
-  const payload = { peerId: 'peer', text: 'Hello' };
+  const payload = { peer: buildUser(), text: 'Hello' };
   return {
     id,
     typeName: 'message',
@@ -28,6 +29,10 @@ it('separates messages at local midnight', () => {
   const actual = buildThreadRows(messages, []).map((row) => row.kind);
 
   expect(actual).toEqual(['day', 'sent', 'sent', 'day', 'sent']);
+});
+
+it('starts with a message while older pages exist', () => {
+  expect(buildThreadRows([buildMessage()], [], true)).toMatchObject([{ kind: 'sent' }]);
 });
 
 it("groups one sender's messages within five minutes", () => {

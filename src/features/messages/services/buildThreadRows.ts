@@ -32,10 +32,12 @@ function isSameGroup(message: Message, nextMessage: Message | undefined): boolea
 export function buildThreadRows(
   newestFirstMessages: readonly Message[],
   queuedMessages: readonly QueuedMessage[],
+  hasOlderMessages = false,
 ): ThreadRow[] {
   const messages = [...newestFirstMessages].reverse();
   const rows: ThreadRow[] = [];
-  let latestDate: string | undefined;
+  // The list keeps its position by its first row, so that row must outlast loading an older page.
+  let latestDate = hasOlderMessages ? messages[0]?.createdAt : undefined;
 
   function addRow(row: ThreadRow, date: string) {
     if (!latestDate || (!isSameDay(date, latestDate) && new Date(date) > new Date(latestDate))) {

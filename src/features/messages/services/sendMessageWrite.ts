@@ -4,7 +4,8 @@ import { applyMessage } from './messageCache';
 import { sendMessage } from './messagesApi';
 
 interface MessagePayload {
-  peerId: string;
+  /** The whole summary, so that a first message has a name in the list before it is sent. */
+  peer: Schema<'UserSummary'>;
   text: string;
 }
 
@@ -13,6 +14,6 @@ export type QueuedMessage = QueuedWrite<MessagePayload>;
 export const sendMessageWrite: WriteType<MessagePayload, Schema<'Message'>> = {
   name: 'message',
   send: ({ id, payload, photos }) =>
-    sendMessage(payload.peerId, { id, text: payload.text, imageId: photos[0]?.id }),
-  onSuccess: (message, { payload }) => applyMessage(payload.peerId, message),
+    sendMessage(payload.peer.id, { id, text: payload.text, imageId: photos[0]?.id }),
+  onSuccess: (message, { payload }) => applyMessage(payload.peer.id, message),
 };

@@ -31,7 +31,7 @@ export function startMessageEdit(peerId: string, { id, text, image }: Schema<'Me
 
 /** Adds the content of a rejected message to what the user has typed since. */
 export function moveToDraft({ payload, photos }: QueuedMessage): void {
-  updateDraft(getDraftKey(payload.peerId), emptyDraft, (draft) => ({
+  updateDraft(getDraftKey(payload.peer.id), emptyDraft, (draft) => ({
     text: [payload.text, draft.text].filter(Boolean).join('\n'),
     photos: [...photos, ...draft.photos],
   }));

@@ -6,7 +6,7 @@ import { Avatar } from '../../../shared/components/users/Avatar';
 import { type ColorName, colors } from '../../../shared/theme/tokens';
 
 const typeStyles: Record<Schema<'NotificationType'>, { icon: IconName; color: ColorName }> = {
-  message: { icon: 'chatbubble', color: 'primary' },
+  message: { icon: 'mail', color: 'primary' },
   topicReply: { icon: 'chatbubbles', color: 'accentTeal' },
   quote: { icon: 'arrow-undo', color: 'accentTeal' },
   roomStarted: { icon: 'mic', color: 'liveIndicator' },

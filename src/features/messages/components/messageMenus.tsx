@@ -3,12 +3,14 @@ import { getPlatform } from '../../../platform/platform';
 import type { Schema } from '../../../shared/api/schema';
 import { confirmAction } from '../../../shared/components/sheet/confirmAction';
 import { type MenuItem, showMenu } from '../../../shared/components/sheet/showMenu';
+import { Text } from '../../../shared/components/Text';
 import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
 import { confirmDiscardWrite } from '../../../shared/offline/confirmDiscardWrite';
+import { showReportSheet } from '../../safety/components/showReportSheet';
 import { startMessageEdit } from '../store/messageDraft';
-import { applyMessage } from './messageCache';
-import { deleteMessage } from './messagesApi';
-import type { QueuedMessage } from './sendMessageWrite';
+import { applyMessage } from '../services/messageCache';
+import { deleteMessage } from '../services/messagesApi';
+import type { QueuedMessage } from '../services/sendMessageWrite';
 
 async function copyText(text: string): Promise<void> {
   await getPlatform().clipboard.copyText(text);
@@ -30,6 +32,11 @@ async function confirmDeletion(peerId: string, messageId: string): Promise<void>
 function showMessageMenu(text: string, items: MenuItem[]): void {
   getPlatform().haptics.playEffect('selection');
   showMenu({
+    header: (
+      <Text variant="bodySmall" color="textSecondary" numberOfLines={2} className="px-1 pb-1.5">
+        {text || t('messages:preview.photo')}
+      </Text>
+    ),
     items: [
       text !== '' && {
         label: t('common:actions.copy'),
@@ -43,7 +50,14 @@ function showMessageMenu(text: string, items: MenuItem[]): void {
 
 export function showSentMessageMenu(message: Schema<'Message'>, peer: Schema<'UserSummary'>): void {
   if (message.senderId === peer.id) {
-    showMessageMenu(message.text, []);
+    showMessageMenu(message.text, [
+      {
+        label: t('messages:message.report'),
+        icon: 'flag-outline',
+        isDestructive: true,
+        onPress: () => showReportSheet({ type: 'message', id: message.id }),
+      },
+    ]);
     return;
   }
   const editItem: MenuItem = {
