@@ -3,6 +3,8 @@ package rooms
 import (
 	"context"
 	"errors"
+	"fmt"
+	"runtime/debug"
 	"slices"
 	"time"
 
@@ -95,12 +97,18 @@ func (w *audioWorker) handleOffer(ctx context.Context, received offer) {
 	}
 }
 
-func (w *audioWorker) createAnswer(ctx context.Context, received offer) (string, error) {
+func (w *audioWorker) createAnswer(ctx context.Context, received offer) (sdp string, err error) {
+	// Pion parses a client's text here, outside the recovery of the socket's goroutine.
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+		}
+	}()
 	addConnection := w.media.AddListener
 	if received.Direction == api.AudioDirectionSend {
 		addConnection = w.media.AddPublisher
 	}
-	sdp, err := addConnection(received.SessionID, received.Sdp)
+	sdp, err = addConnection(received.SessionID, received.Sdp)
 	if errors.Is(err, sfu.ErrNotPermitted) {
 		// An offer can overtake the wake-up of the command that permits it.
 		if err := w.loadPermits(ctx); err != nil {

@@ -164,12 +164,17 @@ func (r *lockedRoom) start(ctx context.Context) error {
 }
 
 func (r *lockedRoom) end(ctx context.Context) error {
-	_, err := r.tx.Exec(ctx, `UPDATE rooms SET state = 'ended', ended_at = $2, ends_at = NULL, purge_at = $3 WHERE id = $1`,
-		r.ID, r.tx.Now, r.tx.Now.Add(chatRetention))
+	_, err := r.tx.Exec(ctx, `
+		WITH dismissed AS (
+			UPDATE room_participants SET leave_reason = 'ended', speaker_slot = NULL, is_microphone_on = false,
+				hand_order = NULL, hand_subject = '', version = $4
+			WHERE room_id = $1 AND is_present)
+		UPDATE rooms SET state = 'ended', ended_at = $2, purge_at = $3 WHERE id = $1`,
+		r.ID, r.tx.Now, r.tx.Now.Add(chatRetention), r.getNextVersion())
 	if err != nil {
 		return fmt.Errorf("end room %s: %w", r.ID, err)
 	}
-	return r.editParticipants(ctx, `is_present`, func(present *participant) { present.leaveRoom(api.RoomLeaveReasonEnded) })
+	return r.saveNextVersion(ctx)
 }
 
 // sendReminders notifies the users with a reminder, and deletes the reminders.

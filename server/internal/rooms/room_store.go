@@ -119,12 +119,11 @@ func insertScheduledRoom(ctx context.Context, tx *database.Tx, hostID uuid.UUID,
 // channelState is the part of a row of rooms that the room channel follows.
 type channelState struct {
 	api.RoomStatus
-	State       api.RoomState
 	Version     int64
 	ChatVersion int64
 }
 
 func findChannelState(ctx context.Context, q database.Querier, roomID uuid.UUID) (*channelState, error) {
 	return database.FindRow[channelState](ctx, q,
-		`SELECT ends_at, call_in_seconds, state, version, chat_version FROM rooms WHERE id = $1`, roomID)
+		`SELECT ends_at, call_in_seconds, version, chat_version FROM rooms WHERE id = $1`, roomID)
 }

@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	tcpReadBufferPackets = 64
+	tcpReadBufferPackets = 8
 	// tcpWriteBufferBytes is about 1.5 s of ten voices. When it is full, that listener loses
 	// packets instead of blocking the fan-out.
 	tcpWriteBufferBytes = 64 << 10
