@@ -6,6 +6,7 @@ export const authStrings = {
     country: 'Country: {{name}}, {{callingCode}}',
     submit: 'Send my code',
     consent: 'By continuing you accept the <rules>Community rules</rules>.',
+    privacy: 'Privacy notice',
     independence: 'Independent. Not affiliated with or endorsed by any club.',
     revoked: 'You were signed out. Sign in again to continue.',
     problems: {

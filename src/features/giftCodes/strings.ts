@@ -1,7 +1,7 @@
 export const giftCodesStrings = {
   title: 'Gift code',
   headline: 'Got a code?',
-  introduction: 'Gift codes unlock bonus points or a special trophy. You can use each one once.',
+  introduction: 'Redeem it for bonus points or a trophy that can’t be won any other way.',
   field: 'Your code',
   placeholder: 'Type or paste it here',
   hint: 'Capitals, spaces and hyphens don’t matter.',

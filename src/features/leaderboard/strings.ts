@@ -15,7 +15,7 @@ export const leaderboardStrings = {
   breakdown: {
     open: 'How the leaderboard works',
     title: 'Your popularity',
-    week: 'What you have received since Monday. New week: {{time}}.',
+    week: 'What you have received since Monday. The board resets in {{duration}}.',
     allTime: 'Everything you have received that still stands.',
     upvotes: 'Upvotes on your posts',
     likes: 'Likes on your photos',

@@ -8,6 +8,8 @@ export const profileStrings = {
     message: 'Message',
     challenge: 'Challenge to a game',
     share: 'Share profile',
+    report: 'Report',
+    block: 'Block',
     moderation: 'Moderation queue',
     deleteAccount: 'Delete account',
   },
@@ -37,7 +39,10 @@ export const profileStrings = {
     role: 'Role',
     moderator: 'Moderator',
   },
-  unavailable: { title: 'Profile not available', message: 'This profile can’t be shown.' },
+  unavailable: {
+    title: 'Profile not available',
+    message: 'The account may be gone, or it isn’t visible to you.',
+  },
   edit: {
     title: 'Edit profile',
     displayName: 'Display name',

@@ -34,7 +34,7 @@ export const settingsStrings = {
       },
       messages: {
         title: 'Messages and reports',
-        body: 'Messages are stored on our server and are not end-to-end encrypted. If one is reported, moderators see it and the few before it. A report keeps a copy of what was reported, even if it is later changed or deleted.',
+        body: 'Messages are stored on our server and are not end-to-end encrypted. If one is reported, moderators see it and the three before it. A report keeps a copy of what was reported, even if it is later changed or deleted.',
       },
       audio: {
         title: 'Live audio',
@@ -50,7 +50,7 @@ export const settingsStrings = {
       },
       deletion: {
         title: 'Deleting your account',
-        body: 'Your profile, messages, albums, friendships and visits are removed at once. Topics, replies, photo posts and comments stay, as “Deleted user”. Your number is kept only in a scrambled form: for 30 days, or for as long as a suspension lasts.',
+        body: 'Your profile, messages, albums, friendships and visits are removed at once. Your topics, replies, photo posts, comments, votes and game results stay, as “Deleted user”, and so do the copies in open reports. Your number is kept only in a scrambled form: for 30 days, or for as long as a suspension lasts.',
       },
     },
   },

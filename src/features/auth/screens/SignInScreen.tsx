@@ -66,6 +66,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <Text variant="meta" className="-mx-4 text-center">
           {t('phone.independence')}
         </Text>
+        <Pressable
+          role="link"
+          hitSlop={12}
+          onPress={() => navigation.navigate('Privacy')}
+          className="self-center pt-1 active:opacity-70"
+        >
+          <Text variant="meta" color="textSecondary" className="underline">
+            {t('phone.privacy')}
+          </Text>
+        </Pressable>
       </View>
     </KeyboardAwareScrollView>
   );

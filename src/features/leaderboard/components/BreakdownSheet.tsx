@@ -1,3 +1,4 @@
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '../../../shared/api/schema';
@@ -6,7 +7,6 @@ import { IconTile } from '../../../shared/components/IconTile';
 import { Sheet } from '../../../shared/components/sheet/Sheet';
 import { Text } from '../../../shared/components/Text';
 import { formatNumber } from '../../../shared/format/numbers';
-import { formatDayAndTime } from '../../../shared/format/time';
 import type { ColorName } from '../../../shared/theme/tokens';
 
 interface BreakdownRowProps {
@@ -46,7 +46,7 @@ export function BreakdownSheet({ period, leaderboard }: BreakdownSheetProps) {
   return (
     <Sheet
       title={t('breakdown.title')}
-      subtitle={t(`breakdown.${period}`, { time: formatDayAndTime(weekEndsAt) })}
+      subtitle={t(`breakdown.${period}`, { duration: formatDistanceToNowStrict(weekEndsAt) })}
     >
       <BreakdownRow
         icon="arrow-up"

@@ -31,14 +31,12 @@ export function ProfileSummary({ profile, isOwn, onShowFriends }: ProfileSummary
         <Text role="heading" variant="title" className="mt-1.5 text-center">
           {user.displayName}
         </Text>
-        <View className="flex-row flex-wrap justify-center gap-x-2">
-          <Text variant="bodySmall" color="textTertiary">{`@${user.username}`}</Text>
-          {mood ? (
-            <Text variant="bodySmall" color="textSecondary" className="shrink text-center">
-              {mood}
-            </Text>
-          ) : null}
-        </View>
+        <Text variant="bodySmall" color="textTertiary" className="text-center">
+          {mood ? `@${user.username} · ` : `@${user.username}`}
+          <Text variant="bodySmall" color="textSecondary">
+            {mood}
+          </Text>
+        </Text>
       </View>
       {!isOwn && <ContactButtons user={user} isFriend={profile.isFriend} />}
       <RankCard

@@ -27,7 +27,7 @@ export function OfflineNotice({ message }: { message?: string }) {
     <Notice
       icon="cloud-offline-outline"
       message={message ?? t('states.offlineNotice')}
-      className="mx-gutter mb-3"
+      className="mx-gutter mb-3 bg-background"
     />
   );
 }
