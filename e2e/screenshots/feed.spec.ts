@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openLink, test } from '../support/fixtures';
 import { createPost, pickPhotos } from '../support/social';
@@ -32,14 +33,14 @@ test('feed and post', async ({ openApp }) => {
 
 test('loading and error', async ({ createMember, expectedErrors }) => {
   expectedErrors.push(/status of 503/);
-  let releaseResponse = () => {};
-  const release = new Promise<void>((resolve) => (releaseResponse = resolve));
+  const loading = new EventEmitter();
+  const captured = once(loading, 'captured');
   const { page } = await createMember('Alex Morgan', {
     beforeLoad: (newPage) =>
       newPage.route(
         (url) => url.pathname === '/feed',
         async (route) => {
-          await release;
+          await captured;
           await route.fulfill({ status: 503, json: { code: 'unavailable', message: '' } });
         },
       ),
@@ -47,7 +48,7 @@ test('loading and error', async ({ createMember, expectedErrors }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'feed-loading');
 
-  releaseResponse();
+  loading.emit('captured');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'feed-error');
 });

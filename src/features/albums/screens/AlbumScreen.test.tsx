@@ -77,6 +77,14 @@ it('keeps a typed title when renaming fails', async () => {
   expect(screen.getByDisplayValue('Cup runs')).toBeOnTheScreen();
 });
 
+it('offers Report on another user’s photo', async () => {
+  await openAlbum(1, createId());
+
+  await pressButton('Photo 1 of 1');
+
+  expect(await screen.findByRole('button', { name: 'Report photo' })).toBeOnTheScreen();
+});
+
 it('offers no changes in another user’s album', async () => {
   await openAlbum(1, createId());
 

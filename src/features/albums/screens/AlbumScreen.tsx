@@ -12,6 +12,7 @@ import { UnavailableState } from '../../../shared/components/states/UnavailableS
 import type { PhotoAction } from '../../../shared/media/PhotoViewer';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { useAccountId } from '../../../shared/session/sessionStore';
+import { showReportSheet } from '../../safety/components/showReportSheet';
 import { AlbumGrid, AlbumGridSkeleton } from '../components/AlbumGrid';
 import { FailedUploadsNotice } from '../components/FailedUploadsNotice';
 import { useAlbum } from '../hooks/useAlbum';
@@ -27,9 +28,13 @@ function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
   const addAction = { label: t('addPhotos'), onPress: addPhotos };
   const hasFloatingButton = isOwn && album.photos.length + uploads.length > 0;
   const photoCount = t('photoCount', { count: album.photos.length });
-  const photoActions: PhotoAction<Schema<'Image'>>[] = isOwn
-    ? [{ label: t('photo.delete'), icon: 'trash-outline', onPress: ({ id }) => deletePhoto(id) }]
-    : [];
+  const photoAction: PhotoAction<Schema<'Image'>> = isOwn
+    ? { label: t('photo.delete'), icon: 'trash-outline', onPress: ({ id }) => deletePhoto(id) }
+    : {
+        label: t('photo.report'),
+        icon: 'flag-outline',
+        onPress: ({ id }) => showReportSheet({ type: 'albumPhoto', id }),
+      };
 
   return (
     <Screen
@@ -52,7 +57,7 @@ function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
         query={query}
         photos={album.photos}
         uploads={uploads}
-        photoActions={photoActions}
+        photoActions={[photoAction]}
         hasFloatingButton={hasFloatingButton}
         empty={
           <EmptyState

@@ -1,22 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import type { QueryKey } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
-import { queryClient } from '../../../shared/api/queryClient';
+import { useMemo } from 'react';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
+import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 import { listFeed, listTimeline } from '../services/feedApi';
 import { feedKeys } from '../services/feedCache';
-
-/** A tab stays mounted, so its list would otherwise miss what was posted while it was hidden. */
-function useRefetchOnFocus(queryKey: QueryKey): void {
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.refetchQueries(
-        { queryKey, type: 'active', stale: true },
-        { cancelRefetch: false },
-      );
-    }, [queryKey]),
-  );
-}
 
 export function useFeed() {
   useRefetchOnFocus(feedKeys.home);

@@ -1,25 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
-import { hasErrorCode } from '../../../shared/api/apiError';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
 import { getPost, listComments } from '../services/feedApi';
 import {
   feedKeys,
   findListedPost,
-  removeListedPost,
+  removePostIfNotFound,
   updateListedPost,
 } from '../services/feedCache';
 
 async function fetchPostIntoLists(feedItemId: string, signal: AbortSignal) {
-  try {
-    const post = await getPost(feedItemId, signal);
-    updateListedPost(feedItemId, post);
-    return post;
-  } catch (error) {
-    if (hasErrorCode(error, 'notFound')) {
-      removeListedPost(feedItemId);
-    }
-    throw error;
-  }
+  const post = await removePostIfNotFound(feedItemId, getPost(feedItemId, signal));
+  updateListedPost(feedItemId, post);
+  return post;
 }
 
 /** A photo post. One that is in a list shows at once, also offline. */

@@ -1,4 +1,5 @@
 import type { InfiniteData } from '@tanstack/react-query';
+import { hasErrorCode } from '../../../shared/api/apiError';
 import {
   prependPagedItem,
   removePagedItem,
@@ -37,6 +38,21 @@ export function updateListedPost(feedItemId: string, changes: Partial<FeedItem>)
 
 export function removeListedPost(feedItemId: string): void {
   removePagedItem(feedKeys.lists, feedItemId);
+}
+
+/** Awaits a request about a post, and removes the post from every list if the answer is a 404. */
+export async function removePostIfNotFound<Result>(
+  feedItemId: string,
+  request: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await request;
+  } catch (error) {
+    if (hasErrorCode(error, 'notFound')) {
+      removeListedPost(feedItemId);
+    }
+    throw error;
+  }
 }
 
 /** Applies `changes` to a post in every list and on its own screen. */

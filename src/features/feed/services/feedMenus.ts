@@ -6,6 +6,7 @@ import { showMenu } from '../../../shared/components/sheet/showMenu';
 import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
 import { createLinkUrl } from '../../../shared/navigation/openRoute';
 import { getAccount } from '../../../shared/session/sessionStore';
+import { showReportSheet } from '../../safety/components/showReportSheet';
 import { type Comment, deleteComment, deletePost, type FeedItem } from './feedApi';
 import { feedKeys, removeListedPost, updatePost } from './feedCache';
 
@@ -46,6 +47,12 @@ export function showPostMenu(post: FeedItem, onDeleted?: () => void): void {
         icon: 'share-outline',
         onPress: () => void getPlatform().share.shareText(createLinkUrl(`/posts/${post.id}`)),
       },
+      !isOwn && {
+        label: t('feed:post.report'),
+        icon: 'flag-outline',
+        isDestructive: true,
+        onPress: () => showReportSheet({ type: 'feedItem', id: post.id }),
+      },
       isOwn && {
         label: t('feed:post.delete'),
         icon: 'trash-outline',
@@ -64,9 +71,15 @@ export function showCommentMenu(feedItemId: string, comment: Comment): void {
         label: t('common:actions.copy'),
         icon: 'copy-outline',
         onPress: () => {
-          getPlatform().clipboard.copyText(comment.text);
+          void getPlatform().clipboard.copyText(comment.text);
           showToast(t('feed:comments.copied'));
         },
+      },
+      !isOwn && {
+        label: t('feed:comments.report'),
+        icon: 'flag-outline',
+        isDestructive: true,
+        onPress: () => showReportSheet({ type: 'comment', id: comment.id }),
       },
       isOwn && {
         label: t('feed:comments.delete'),

@@ -2,7 +2,7 @@ import { prependPagedItem } from '../../../shared/api/cacheUpdates';
 import type { Schema } from '../../../shared/api/schema';
 import type { WriteType } from '../../../shared/offline/writeType';
 import { createComment, createPost, type FeedItem, setLike } from './feedApi';
-import { addListedPost, feedKeys, updatePost } from './feedCache';
+import { addListedPost, feedKeys, removePostIfNotFound, updatePost } from './feedCache';
 
 export interface PhotoPostPayload {
   caption: string;
@@ -27,7 +27,8 @@ export const photoPostWrite: WriteType<PhotoPostPayload, FeedItem> = {
 
 export const commentWrite: WriteType<CommentPayload, Schema<'CreatedComment'>> = {
   name: 'comment',
-  send: ({ id, payload }) => createComment(payload.feedItemId, { id, text: payload.text }),
+  send: ({ id, payload: { feedItemId, text } }) =>
+    removePostIfNotFound(feedItemId, createComment(feedItemId, { id, text })),
   onSuccess({ comment, commentCount }, { payload }) {
     prependPagedItem(feedKeys.comments(payload.feedItemId), comment);
     updatePost(payload.feedItemId, { commentCount });
@@ -37,6 +38,7 @@ export const commentWrite: WriteType<CommentPayload, Schema<'CreatedComment'>> =
 export const likeWrite: WriteType<LikePayload, Schema<'LikeState'>> = {
   name: 'like',
   getStateKey: (payload) => payload.feedItemId,
-  send: ({ payload }) => setLike(payload.feedItemId, payload.isLiked),
+  send: ({ payload: { feedItemId, isLiked } }) =>
+    removePostIfNotFound(feedItemId, setLike(feedItemId, isLiked)),
   onSuccess: (likeState, { payload }) => updatePost(payload.feedItemId, likeState),
 };

@@ -16,7 +16,7 @@ interface CandidateListProps {
 
 /** Users who were found or suggested, each with the friendship action. */
 export function CandidateList({ query, candidates, header, empty }: CandidateListProps) {
-  const { getState } = useFriendshipStates(candidates?.map(({ user }) => user.id) ?? []);
+  const getState = useFriendshipStates(candidates?.map(({ user }) => user.id) ?? []);
 
   return (
     <QueryList
@@ -29,11 +29,7 @@ export function CandidateList({ query, candidates, header, empty }: CandidateLis
           subtitle={subtitle}
           avatarSize={44}
           trailing={
-            <FriendshipStateButton
-              user={user}
-              state={getState(user.id) ?? 'none'}
-              className="min-w-28"
-            />
+            <FriendshipStateButton user={user} state={getState(user.id)} className="min-w-28" />
           }
         />
       )}

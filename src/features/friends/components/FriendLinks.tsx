@@ -13,7 +13,7 @@ export function FriendLinks() {
   return (
     <Card isPadded={false}>
       <SettingsRow
-        icon="mail-unread-outline"
+        icon="mail-outline"
         title={t('requests.title')}
         subtitle={requestCount > 0 ? t('requests.waiting', { count: requestCount }) : undefined}
         badgeCount={requestCount}

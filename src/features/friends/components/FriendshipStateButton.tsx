@@ -1,16 +1,18 @@
+import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../../shared/api/schema';
 import { Button } from '../../../shared/components/Button';
 import { confirmAction } from '../../../shared/components/sheet/confirmAction';
 import { showMenu } from '../../../shared/components/sheet/showMenu';
+import { Skeleton } from '../../../shared/components/states/Skeleton';
 import { getFirstName } from '../../../shared/format/users';
 import { useFriendshipCommand } from '../hooks/useFriendshipCommand';
 import { friendshipCommands, type FriendshipState } from '../services/friendsApi';
 
 interface FriendshipStateButtonProps {
   user: Schema<'UserSummary'>;
-  state: FriendshipState;
-  isBusy?: boolean;
+  /** Unset while it loads. */
+  state: FriendshipState | undefined;
   hasIcon?: boolean;
   className?: string;
 }
@@ -18,7 +20,7 @@ interface FriendshipStateButtonProps {
 const appearances = {
   none: { variant: 'primary', icon: 'person-add' },
   requestSent: { variant: 'secondary', icon: 'time-outline' },
-  requestReceived: { variant: 'primary', icon: 'mail-unread' },
+  requestReceived: { variant: 'primary', icon: 'mail' },
   friends: { variant: 'secondary', icon: 'checkmark' },
 } as const;
 
@@ -27,11 +29,14 @@ export function FriendshipStateButton({
   user,
   state,
   hasIcon = false,
-  ...buttonProps
+  className,
 }: FriendshipStateButtonProps) {
   const { t } = useTranslation('friends');
   const { runCommand, pendingCommand } = useFriendshipCommand(user);
   const displayedState = pendingCommand ? friendshipCommands[pendingCommand].expectedState : state;
+  if (!displayedState) {
+    return <Skeleton className={clsx('h-10 rounded-full', className)} />;
+  }
   const { variant, icon } = appearances[displayedState];
   const label = t(`states.${displayedState}`);
   const name = getFirstName(user);
@@ -89,7 +94,7 @@ export function FriendshipStateButton({
       label={label}
       accessibilityLabel={t('labelWithName', { label, name: user.displayName })}
       onPress={pressHandlers[displayedState]}
-      {...buttonProps}
+      className={className}
     />
   );
 }

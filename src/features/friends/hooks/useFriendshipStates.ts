@@ -1,9 +1,14 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { listFriendships } from '../services/friendsApi';
+import { type FriendshipState, listFriendships } from '../services/friendsApi';
 import { friendKeys } from '../services/friendsCache';
 
-/** Loads how the signed-in user is related to each of `userIds`, in one request. */
-export function useFriendshipStates(userIds: string[]) {
+/**
+ * Loads how the signed-in user is related to each of `userIds`, in one request. The returned
+ * function gives one user's state, or nothing while it loads.
+ */
+export function useFriendshipStates(
+  userIds: string[],
+): (userId: string) => FriendshipState | undefined {
   const query = useQuery({
     queryKey: [...friendKeys.friendships, userIds],
     queryFn: ({ signal }) => listFriendships(userIds, signal),
@@ -11,9 +16,9 @@ export function useFriendshipStates(userIds: string[]) {
     placeholderData: keepPreviousData,
   });
 
-  return {
-    /** Returns nothing while the state is loading or could not be loaded. */
-    getState: (userId: string) => query.data?.items.find((item) => item.userId === userId)?.state,
-    isLoading: query.isFetching,
-  };
+  // Sending a request is safe in every state, so `none` stands in for a state that failed to load.
+  const fallbackState = query.isError ? 'none' : undefined;
+
+  return (userId: string) =>
+    query.data?.items.find((item) => item.userId === userId)?.state ?? fallbackState;
 }

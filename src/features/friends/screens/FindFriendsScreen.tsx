@@ -67,7 +67,7 @@ export function FindFriendsScreen({ navigation }: ScreenProps<'FindFriends'>) {
   const requestCount = useFriendRequestCount();
   const requestsButton = (
     <IconButton
-      icon="mail-unread-outline"
+      icon="mail-outline"
       label={t('requests.title')}
       badgeCount={requestCount}
       onPress={() => navigation.navigate('FriendRequests', undefined, { pop: true })}
