@@ -1,7 +1,13 @@
 package app
 
-type gamesHandler struct{}
+import "floodlight/internal/games"
+
+type gamesHandler = games.Handler
 
 func (a *App) buildGames() *gamesHandler {
-	return &gamesHandler{}
+	service := games.NewService(a.DB, a.dependencies.Clock)
+	service.RegisterEvents(a.hub)
+	service.RegisterJobs(a.jobs)
+	a.addBackgroundTask(service.RunPassTimers)
+	return games.NewHandler(service)
 }

@@ -24,12 +24,19 @@ type searchState struct {
 	dice     unusedDice
 }
 
+// ListPlayableDice returns the dice of a roll, four times for a double.
+func ListPlayableDice(roll [2]int) []int {
+	if roll[0] == roll[1] {
+		return slices.Repeat(roll[:], 2)
+	}
+	return roll[:]
+}
+
 // FindPlays returns the first step of a turn. It has no options if the player must pass.
 func FindPlays(position Position, roll [2]int) *Step {
 	var dice unusedDice
-	dice[roll[0]], dice[roll[1]] = 1, 1
-	if roll[0] == roll[1] {
-		dice[roll[0]] = 4
+	for _, die := range ListPlayableDice(roll) {
+		dice[die]++
 	}
 
 	first := findStep(searchState{position, dice}, map[searchState]*Step{})

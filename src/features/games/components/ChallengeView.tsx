@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Glow } from '../../../shared/components/Glow';
+import { BottomBar } from '../../../shared/components/layout/BottomBar';
+import { Text } from '../../../shared/components/Text';
+import { Avatar } from '../../../shared/components/users/Avatar';
+import { getFirstName } from '../../../shared/format/users';
+import type { Game } from '../services/gameService';
+import { BackToGamesButton } from './BackToGamesButton';
+import { ChallengeButtons } from './ChallengeButtons';
+import { ChallengeExpiry } from './ChallengeExpiry';
+import { GameArt } from './GameArt';
+
+function getWordingKeys({ result, isChallenger }: Game) {
+  switch (result?.reason) {
+    case undefined:
+      return isChallenger
+        ? (['sent', 'sentHint'] as const)
+        : (['received', 'receivedHint'] as const);
+    case 'declined':
+      return [isChallenger ? 'declined' : 'declinedByViewer', 'closedHint'] as const;
+    case 'expired':
+      return ['expired', 'closedHint'] as const;
+    default:
+      return ['cancelled', 'closedHint'] as const;
+  }
+}
+
+/** A game that has not started: an open challenge, or one that ended without a game. */
+export function ChallengeView({ game }: { game: Game }) {
+  const { t } = useTranslation('games');
+  const [titleKey, hintKey] = getWordingKeys(game);
+  const isOpen = game.state === 'waiting';
+
+  return (
+    <>
+      <View className="flex-1 items-center justify-center gap-3 px-gutter">
+        <View className="mb-3 items-center justify-center gap-5">
+          <Glow size={380} opacity={isOpen ? 1 : 0.5} />
+          <GameArt type={game.type} size={120} />
+          <View className="flex-row items-center gap-6">
+            <Avatar user={game.viewer.user} size={72} ringColor="ownPiece" />
+            <Text variant="heading" color="primary">
+              {t('challenge.versus')}
+            </Text>
+            <Avatar user={game.opponent.user} size={72} ringColor="opponentPiece" />
+          </View>
+        </View>
+        <Text role="heading" variant="title" numberOfLines={2} className="text-center">
+          {t(`challenge.${titleKey}`, { name: getFirstName(game.opponent.user) })}
+        </Text>
+        <Text color="textSecondary" className="max-w-[300px] text-center">
+          {t(`challenge.${hintKey}`)}
+        </Text>
+        {isOpen && <ChallengeExpiry game={game} />}
+      </View>
+      <BottomBar>{isOpen ? <ChallengeButtons game={game} /> : <BackToGamesButton />}</BottomBar>
+    </>
+  );
+}
