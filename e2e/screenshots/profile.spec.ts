@@ -68,7 +68,7 @@ test('moderator', async ({ openApp }) => {
 });
 
 test('a friend', async ({ openApp }) => {
-  const { user } = await getDemoUser('kai_b');
+  const { user } = await getDemoUser('leo_b');
   const { page } = await openApp(await getDemoUser('maya_o'), { route: `/users/${user.id}` });
   await expect(page.getByRole('button', { name: 'Challenge to a game' })).toBeVisible();
   await captureScreen(page, 'profile-friend');
@@ -77,7 +77,7 @@ test('a friend', async ({ openApp }) => {
   await scrollDown(page);
   await captureScreen(page, 'profile-friend-scrolled');
 
-  await page.getByRole('button', { name: 'More options' }).last().click();
+  await page.getByRole('button', { name: 'More options' }).first().click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'profile-menu');
 });
