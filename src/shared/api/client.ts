@@ -75,10 +75,7 @@ function createMethod<Method extends HttpMethod>(method: Method) {
   return <Path extends PathOf<Method>>(
     path: Path,
     ...[options]: RequestArguments<paths[Path][Method]>
-  ) =>
-    sendRequest(method, path, options as UntypedOptions | undefined) as Promise<
-      ResponseBody<paths[Path][Method]>
-    >;
+  ) => sendRequest(method, path, options) as Promise<ResponseBody<paths[Path][Method]>>;
 }
 
 /**

@@ -25,15 +25,14 @@ const scrollAnchoring = {
   animateAutoScrollToBottom: false,
 };
 
-function isScrolledAway({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-  return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
-}
+const maxDistanceAtEnd = 40;
 
 /** Starts at the latest message, follows new ones, and loads older pages near its top. */
 export function MessageList({ thread, rows, query }: MessageListProps) {
   const { t } = useTranslation('messages');
   const { peer, conversation } = thread;
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const isAtEnd = useRef(false);
   const [hasJumpButton, setHasJumpButton] = useState(false);
   const lastOwnMessage = query.data?.find(({ senderId }) => senderId !== peer.id);
   const lastQueuedId = rows.filter((row) => row.kind === 'queued').at(-1)?.id;
@@ -43,6 +42,19 @@ export function MessageList({ thread, rows, query }: MessageListProps) {
       listRef.current?.scrollToEnd();
     }
   }, [lastQueuedId]);
+
+  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    isAtEnd.current = distanceToEnd <= maxDistanceAtEnd;
+    setHasJumpButton(distanceToEnd > layoutMeasurement.height);
+  }
+
+  // FlashList follows new rows, but can miss a row that changes its height.
+  function keepEndVisible() {
+    if (isAtEnd.current) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }
 
   function loadOlderMessages() {
     if (query.hasNextPage && !query.isFetchingNextPage) {
@@ -98,7 +110,8 @@ export function MessageList({ thread, rows, query }: MessageListProps) {
         }
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={0.5}
-        onScroll={({ nativeEvent }) => setHasJumpButton(isScrolledAway(nativeEvent))}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        onContentSizeChange={keepEndVisible}
         maintainVisibleContentPosition={scrollAnchoring}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
