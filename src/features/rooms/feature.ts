@@ -8,6 +8,7 @@ import { openReminderStore, synchronizeReminders } from './services/reminders';
 import { invalidateRooms } from './services/roomQueries';
 import { stopRoomSession } from './services/roomSession';
 import { useRoomListStore } from './store/roomListStore';
+import { setUserBlocked } from './store/roomStore';
 import type { CreateRoomParams } from './types';
 
 export interface RoomsParamList {
@@ -34,6 +35,7 @@ export const roomsFeature: Feature<RoomsParamList> = {
         synchronizeReminders().catch(noop);
       }
     }),
+    onUserEvent('block.changed', ({ userId, isBlocked }) => setUserBlocked(userId, isBlocked)),
     onSessionEnd(() => {
       stopRoomSession();
       useRoomListStore.setState(useRoomListStore.getInitialState());

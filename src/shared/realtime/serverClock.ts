@@ -8,3 +8,8 @@ export function synchronizeServerClock(serverTime: string): void {
 export function getServerTime(): number {
   return Date.now() + offsetMs;
 }
+
+/** Converts a time of the server's clock to the device's clock, which may be wrong. */
+export function toDeviceTime(serverTime: string): number {
+  return Date.parse(serverTime) - offsetMs;
+}

@@ -5,7 +5,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { Text } from '../../../shared/components/Text';
 import { formatCountdown } from '../../../shared/format/time';
 import { useNow } from '../../../shared/hooks/useNow';
-import { toDeviceTime } from '../../rooms/hooks/useServerCountdown';
+import { toDeviceTime } from '../../../shared/realtime/serverClock';
 import { colors } from '../../../shared/theme/tokens';
 import { useLeaveQueue } from '../hooks/useGameCommands';
 

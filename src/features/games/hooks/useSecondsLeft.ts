@@ -1,5 +1,5 @@
 import { useSecondsUntil } from '../../../shared/hooks/useSecondsUntil';
-import { toDeviceTime } from '../../rooms/hooks/useServerCountdown';
+import { toDeviceTime } from '../../../shared/realtime/serverClock';
 
 /** Counts down to a deadline of the server's clock. */
 export function useSecondsLeft(deadline: string | undefined): number {

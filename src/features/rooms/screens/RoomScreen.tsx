@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../../shared/navigation/types';
 import { useIsOnline } from '../../../shared/offline/useIsOnline';
 import { DepartureState, type DepartureKind } from '../components/room/DepartureState';
 import { LiveRoom } from '../components/room/LiveRoom';
+import { OtherRoomFooter } from '../components/room/OtherRoomFooter';
 import { RoomSkeleton } from '../components/room/RoomSkeleton';
 import { ScheduledRoom } from '../components/room/ScheduledRoom';
 import { useRoomEntry } from '../hooks/useRoomEntry';
@@ -66,8 +67,7 @@ function OutsideState({
   return isFocused && <DepartureState kind={leaveReason} onJoin={join} />;
 }
 
-export function RoomScreen({ route }: ScreenProps<'Room'>) {
-  const { roomId } = route.params;
+function RoomContent({ roomId }: { roomId: string }) {
   const entry = useRoomEntry(roomId);
 
   if (entry.activeRoom) {
@@ -77,10 +77,14 @@ export function RoomScreen({ route }: ScreenProps<'Room'>) {
     return <ScheduledRoom room={entry.query.data} />;
   }
   return (
-    <Screen header={<DetailHeader />}>
+    <Screen header={<DetailHeader />} footer={<OtherRoomFooter />}>
       <ScrollContent>
         <OutsideState roomId={roomId} entry={entry} />
       </ScrollContent>
     </Screen>
   );
+}
+
+export function RoomScreen({ route }: ScreenProps<'Room'>) {
+  return <RoomContent key={route.params.roomId} roomId={route.params.roomId} />;
 }

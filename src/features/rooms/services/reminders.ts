@@ -3,6 +3,7 @@ import { createTaskQueue } from '../../../platform/createTaskQueue';
 import { getPlatform } from '../../../platform/platform';
 import { api } from '../../../shared/api/client';
 import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
+import { requestAlertPermission } from '../../notifications/services/alertPermission';
 import type { Room } from '../types';
 import { updateCachedRoom } from './roomQueries';
 import { listRooms } from './rooms';
@@ -48,12 +49,11 @@ export function synchronizeReminders(): Promise<void> {
 
 async function addReminder(room: Room): Promise<void> {
   await api.put('/rooms/{roomId}/reminder', { path: { roomId: room.id } });
-  const { notifications, permissions } = getPlatform();
-  if (await notifications.requestPermission()) {
+  if (await requestAlertPermission()) {
     await scheduleNotification(room);
     showToast(t('rooms:reminder.added'));
   } else {
-    const onPress = () => void permissions.openSettings();
+    const onPress = () => void getPlatform().permissions.openSettings();
     const action = { label: t('rooms:reminder.settings'), onPress };
     showToast(t('rooms:reminder.addedWithoutAlerts'), { tone: 'info', action });
   }

@@ -58,3 +58,10 @@ export function filterVisibleUserIds(state: RoomState, userIds: string[]): strin
     ? userIds
     : userIds.filter((userId) => !state.blockedUserIds.includes(userId));
 }
+
+export function setUserBlocked(userId: string, isBlocked: boolean): void {
+  useRoomStore.setState(({ blockedUserIds }) => {
+    const otherIds = blockedUserIds.filter((id) => id !== userId);
+    return { blockedUserIds: isBlocked ? [...otherIds, userId] : otherIds };
+  });
+}

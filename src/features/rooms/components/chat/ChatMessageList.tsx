@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../shared/components/Button';
@@ -46,12 +46,21 @@ export function ChatMessageList({ roomId }: { roomId: string }) {
     ],
     [messages, unsentMessages, blockedUserIds],
   );
+  const listRef = useRef<FlashListRef<(typeof rows)[number]>>(null);
+
+  // The user's own message is revealed also while the list is scrolled up.
+  useEffect(() => {
+    if (unsentMessages.length > 0) {
+      listRef.current?.scrollToEnd();
+    }
+  }, [unsentMessages]);
 
   return (
-    <View className="flex-1">
+    <View className="flex-1 pb-2">
       {history === 'failed' && <HistoryError roomId={roomId} />}
       {rows.length > 0 && (
         <FlashList
+          ref={listRef}
           data={rows}
           keyExtractor={(row) => row.id}
           renderItem={({ item }) =>
@@ -63,7 +72,6 @@ export function ChatMessageList({ roomId }: { roomId: string }) {
           }
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={chatScrolling}
-          contentContainerStyle={{ paddingBottom: 8 }}
         />
       )}
       {rows.length === 0 && history === 'loading' && (

@@ -3,6 +3,7 @@ import { getPlatform } from '../../../../platform/platform';
 import { showMenu } from '../../../../shared/components/sheet/showMenu';
 import { showErrorToast, showToast } from '../../../../shared/components/toast/toastStore';
 import { getDisplayName } from '../../../../shared/format/users';
+import { showReportSheet } from '../../../safety/components/showReportSheet';
 import { deleteChatMessage } from '../../services/chat';
 import { selectCanModerate, useRoomStore } from '../../store/roomStore';
 import type { RoomChatMessage } from '../../types';
@@ -24,6 +25,11 @@ export function showChatMessageMenu(roomId: string, { id, author, text }: RoomCh
     subtitle: text,
     items: [
       { label: t('common:actions.copy'), icon: 'copy-outline', onPress: copyMessage },
+      !isOwn && {
+        label: t('rooms:chat.report'),
+        icon: 'flag-outline',
+        onPress: () => showReportSheet({ type: 'roomChatMessage', id }),
+      },
       (isOwn || canModerateAuthor) && {
         label: t('rooms:chat.delete'),
         icon: 'trash-outline',

@@ -28,16 +28,18 @@ export function StartModeField({ control }: { control: Control<CreateRoomValues>
             aria-checked={field.value === isScheduled}
             onPress={() => field.onChange(isScheduled)}
             className={clsx(
-              'flex-1 rounded-card border-[1.5px] p-3.5',
+              'flex-1 rounded-card border-[1.5px] p-3',
               field.value === isScheduled
                 ? 'border-primaryStrong bg-primaryStrong/20'
                 : 'border-transparent bg-cardBackground',
             )}
           >
-            <IconTile icon={icon} size={40} />
-            <Text variant="rowTitle" className="mt-2.5">
-              {t(`create.${name}`)}
-            </Text>
+            <View className="mb-2 flex-row items-center gap-2.5">
+              <IconTile icon={icon} size={34} />
+              <Text variant="rowTitle" className="shrink">
+                {t(`create.${name}`)}
+              </Text>
+            </View>
             <Text variant="meta" color="textSecondary">
               {t(`create.${name}Description`)}
             </Text>

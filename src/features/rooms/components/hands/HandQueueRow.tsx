@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '../../../../shared/api/schema';
-import { Button } from '../../../../shared/components/Button';
 import { IconButton } from '../../../../shared/components/IconButton';
 import { Text } from '../../../../shared/components/Text';
 import { UserRow } from '../../../../shared/components/users/UserRow';
@@ -29,11 +28,11 @@ function HandActions({ path, name }: { path: ParticipantPath; name: string }) {
         isDisabled={dismissal.isPending}
         onPress={dismissal.run}
       />
-      <Button
-        size="small"
-        label={t('hands.accept')}
-        accessibilityLabel={t('hands.acceptLabel', { name })}
-        isBusy={acceptance.isPending}
+      <IconButton
+        variant="primary"
+        icon="checkmark"
+        label={t('hands.acceptLabel', { name })}
+        isDisabled={acceptance.isPending}
         onPress={acceptance.run}
       />
     </>

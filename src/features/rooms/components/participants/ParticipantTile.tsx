@@ -16,7 +16,7 @@ import { describeParticipant } from './describeParticipant';
 import { showParticipantMenu } from './showParticipantMenu';
 
 const badgeClassName =
-  'absolute -right-2 h-[26px] w-[26px] items-center justify-center rounded-full border-2 border-background bg-elevatedBackground';
+  'absolute -right-2 items-center justify-center rounded-full border-2 border-background bg-elevatedBackground';
 
 function ReactionBadge({ userId }: { userId: string }) {
   const kind = useReactionStore(
@@ -24,7 +24,7 @@ function ReactionBadge({ userId }: { userId: string }) {
   );
   return (
     kind && (
-      <View className={clsx(badgeClassName, '-top-1.5')}>
+      <View className={clsx(badgeClassName, '-top-2 h-[26px] w-[26px]')}>
         <Emoji character={reactionEmoji[kind]} size={13} />
       </View>
     )
@@ -56,8 +56,13 @@ export function ParticipantTile(props: ParticipantTileProps) {
       <View className={isListener ? 'mb-1' : 'mb-1.5'}>
         <Avatar user={user} size={isListener ? 44 : 60} isSpeaking={isSpeaking} />
         {badge && (
-          <View className={clsx(badgeClassName, '-bottom-1')}>
-            <Icon name={badge.icon} size={13} color={badge.color} />
+          <View
+            className={clsx(
+              badgeClassName,
+              isListener ? '-bottom-1.5 h-[22px] w-[22px]' : '-bottom-1 h-[26px] w-[26px]',
+            )}
+          >
+            <Icon name={badge.icon} size={isListener ? 11 : 13} color={badge.color} />
           </View>
         )}
         <ReactionBadge userId={user.id} />

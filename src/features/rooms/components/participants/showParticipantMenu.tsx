@@ -7,6 +7,8 @@ import { showErrorToast, showToast } from '../../../../shared/components/toast/t
 import { UserRow } from '../../../../shared/components/users/UserRow';
 import { getDisplayName } from '../../../../shared/format/users';
 import { openRoute } from '../../../../shared/navigation/openRoute';
+import { showReportSheet } from '../../../safety/components/showReportSheet';
+import { confirmBlock } from '../../../safety/services/confirmBlock';
 import { listParticipantActions, type ParticipantAction } from '../../participantActions';
 import {
   clearParticipantMute,
@@ -16,7 +18,9 @@ import {
   setParticipantRole,
   type ParticipantPath,
 } from '../../services/hostTools';
+import { releaseSpeakerSlot } from '../../services/participation';
 import { selectOwnRole, useRoomStore } from '../../store/roomStore';
+import type { RoomRole } from '../../types';
 import { describeParticipant } from './describeParticipant';
 
 type User = Schema<'UserSummary'>;
@@ -74,6 +78,16 @@ export function createHostToolItem(
   };
 }
 
+export function createStepDownItem(roomId: string, ownRole: RoomRole): MenuItem | false {
+  return (
+    (ownRole === 'speaker' || ownRole === 'cohost') && {
+      label: t('rooms:room.stepDown'),
+      icon: 'headset-outline',
+      onPress: () => void releaseSpeakerSlot(roomId).catch(showErrorToast),
+    }
+  );
+}
+
 export function showParticipantMenu(roomId: string, user: User): void {
   const state = useRoomStore.getState();
   const participant = state.roster.participants.get(user.id);
@@ -97,7 +111,19 @@ export function showParticipantMenu(roomId: string, user: User): void {
         icon: 'person-outline',
         onPress: () => openRoute(`/users/${user.id}`),
       },
+      isOwn && createStepDownItem(roomId, selectOwnRole(state)),
       ...actions.map((action) => createHostToolItem(roomId, user, action)),
+      !isOwn && {
+        label: t('rooms:participant.report'),
+        icon: 'flag-outline',
+        onPress: () => showReportSheet({ type: 'user', id: user.id }),
+      },
+      !isOwn &&
+        !state.blockedUserIds.includes(user.id) && {
+          label: t('rooms:participant.block'),
+          icon: 'ban-outline',
+          onPress: () => void confirmBlock(user),
+        },
     ],
   });
 }

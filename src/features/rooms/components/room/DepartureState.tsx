@@ -35,7 +35,9 @@ export function DepartureState({ kind, onJoin }: { kind: DepartureKind; onJoin: 
       icon={icon}
       title={t(`departure.${kind}.title`)}
       message={t(`departure.${kind}.message`)}
-      action={canJoin ? { label: t('departure.join'), onPress: onJoin } : browseAction}
+      action={
+        canJoin ? { label: t('departure.join', { context: kind }), onPress: onJoin } : browseAction
+      }
       secondaryAction={canJoin ? browseAction : undefined}
     />
   );

@@ -2,6 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { Card } from '../../../../shared/components/Card';
+import { SettingsRow } from '../../../../shared/components/SettingsRow';
 import { Text } from '../../../../shared/components/Text';
 import { filterVisibleUserIds, useRoomStore } from '../../store/roomStore';
 import { emptyRoster, listListeners } from '../../store/roster';
@@ -10,13 +12,14 @@ import { CallInCard } from '../hands/CallInCard';
 import { HandQueueCard } from '../hands/HandQueueCard';
 import { ListenerTile } from '../participants/ListenerTile';
 import { SpeakerGrid } from '../participants/SpeakerGrid';
+import { shareRoom } from './roomMenus';
 import { RosterSkeleton } from './RoomSkeleton';
 import { RoomTitle } from './RoomTitle';
 
 const listenerColumnCount = 6;
 const listPadding = 12;
 
-function ListenerHeading() {
+function ListenerHeading({ room }: { room: Room }) {
   const { t } = useTranslation('rooms');
   const count = useRoomStore((state) => listListeners(state.roster).length);
   return (
@@ -25,9 +28,14 @@ function ListenerHeading() {
         {t('room.listeners', { count })}
       </Text>
       {count === 0 && (
-        <Text variant="bodySmall" color="textTertiary">
-          {t('room.noListeners')}
-        </Text>
+        <Card isPadded={false}>
+          <SettingsRow
+            icon="share-outline"
+            title={t('room.noListeners')}
+            subtitle={t('room.noListenersMessage')}
+            onPress={() => shareRoom(room)}
+          />
+        </Card>
       )}
     </View>
   );
@@ -43,7 +51,7 @@ function RosterHeader({ room }: { room: Room }) {
           <SpeakerGrid roomId={room.id} />
           <CallInCard roomId={room.id} />
           <HandQueueCard roomId={room.id} />
-          <ListenerHeading />
+          <ListenerHeading room={room} />
         </>
       ) : (
         <RosterSkeleton />
@@ -71,7 +79,7 @@ export function RoomRoster({ room }: { room: Room }) {
       renderItem={({ item }) => <ListenerTile roomId={room.id} userId={item} />}
       ListHeaderComponent={<RosterHeader room={room} />}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: listPadding, paddingBottom: listPadding }}
+      contentContainerStyle={{ paddingHorizontal: listPadding, paddingBottom: 24 }}
     />
   );
 }

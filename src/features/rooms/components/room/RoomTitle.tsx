@@ -4,7 +4,7 @@ import { LiveTag, Tag } from '../../../../shared/components/Tag';
 import { Text } from '../../../../shared/components/Text';
 import { formatCountdown } from '../../../../shared/format/time';
 import { useNow } from '../../../../shared/hooks/useNow';
-import { toDeviceTime } from '../../hooks/useServerCountdown';
+import { toDeviceTime } from '../../../../shared/realtime/serverClock';
 import type { Room } from '../../types';
 import { StartTimeTag } from '../list/StartTimeTag';
 

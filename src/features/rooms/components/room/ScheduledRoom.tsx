@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../shared/components/Card';
-import { BottomBar } from '../../../../shared/components/layout/BottomBar';
 import { DetailHeader } from '../../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../../shared/components/layout/Screen';
 import { ScrollContent } from '../../../../shared/components/layout/ScrollContent';
@@ -11,6 +10,7 @@ import { useAccountId } from '../../../../shared/session/sessionStore';
 import type { Room } from '../../types';
 import { HostRow } from '../list/HostRow';
 import { ScheduledRoomActions } from '../list/ScheduledRoomActions';
+import { OtherRoomFooter } from './OtherRoomFooter';
 import { RoomBackdrop } from './RoomBackdrop';
 import { RoomHeaderActions } from './RoomHeaderActions';
 import { RoomTitle } from './RoomTitle';
@@ -29,9 +29,9 @@ export function ScheduledRoom({ room }: { room: Room }) {
         </>
       }
       footer={
-        <BottomBar>
+        <OtherRoomFooter>
           <ScheduledRoomActions room={room} size="large" onDeleted={() => navigation.goBack()} />
-        </BottomBar>
+        </OtherRoomFooter>
       }
     >
       <OfflineNotice />

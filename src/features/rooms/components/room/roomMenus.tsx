@@ -5,12 +5,14 @@ import { showSheet } from '../../../../shared/components/sheet/sheetStore';
 import { showMenu, type MenuItem } from '../../../../shared/components/sheet/showMenu';
 import { showErrorToast } from '../../../../shared/components/toast/toastStore';
 import { createLinkUrl } from '../../../../shared/navigation/openRoute';
-import { releaseSpeakerSlot } from '../../services/participation';
+import { getAccount } from '../../../../shared/session/sessionStore';
+import { showReportSheet } from '../../../safety/components/showReportSheet';
 import { endRoom } from '../../services/rooms';
 import { leaveRoom } from '../../services/roomSession';
 import { selectCanModerate, selectOwnRole, useRoomStore } from '../../store/roomStore';
 import type { Room } from '../../types';
 import { CallInSheet } from '../hands/CallInSheet';
+import { createStepDownItem } from '../participants/showParticipantMenu';
 
 export function shareRoom({ id, title }: Room): void {
   const text = t('rooms:room.shareText', { title, url: createLinkUrl(`/rooms/${id}`) });
@@ -77,12 +79,13 @@ export function showRoomMenu(room: Room): void {
           icon: 'timer-outline',
           onPress: () => showSheet(<CallInSheet roomId={room.id} />),
         },
-      (role === 'speaker' || role === 'cohost') && {
-        label: t('rooms:room.stepDown'),
-        icon: 'headset-outline',
-        onPress: () => void releaseSpeakerSlot(room.id).catch(showErrorToast),
-      },
+      createStepDownItem(room.id, role),
       role === 'host' && createEndItem(room.id),
+      room.host.id !== getAccount().id && {
+        label: t('rooms:room.report'),
+        icon: 'flag-outline',
+        onPress: () => showReportSheet({ type: 'room', id: room.id }),
+      },
     ],
   });
 }

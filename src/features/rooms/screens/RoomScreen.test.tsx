@@ -1,0 +1,140 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildUser } from '../../../../test/builders';
+import { failWith } from '../../../../test/fakeServer';
+import { getCurrentRoute, renderApp } from '../../../../test/renderApp';
+import { buildParticipant, createRoomEnvironment } from '../../../../test/rooms';
+import * as participantDescription from '../components/participants/describeParticipant';
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function openRoom(environment, others = []) {
+  await renderApp(environment, { route: `/rooms/${environment.room.id}` });
+  await environment.admitUser(others);
+  return environment;
+}
+
+it.each([
+  [409, 'roomFull', 'This room is full'],
+  [409, 'roomEnded', 'The room has ended'],
+  [403, 'removedFromRoom', 'You were removed from the room'],
+  [404, 'notFound', 'This room isn’t available'],
+])('explains the refusal %i %s', async (status, code, expected) => {
+  const environment = await createRoomEnvironment();
+  environment.server.on('PUT /rooms/{roomId}/me', failWith(status, code));
+  await renderApp(environment, { route: `/rooms/${environment.room.id}` });
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('does not take the room back from a newer device', async () => {
+  const { room, socket, server } = await openRoom(await createRoomEnvironment());
+  await socket.emitMessage({ type: 'room.left', roomId: room.id, reason: 'replaced' });
+  expect(await screen.findByText('You joined on another device')).toBeOnTheScreen();
+  expect(server.getRequests('PUT /rooms/{roomId}/me')).toHaveLength(1);
+});
+
+it('returns to the room list when reconnecting times out', async () => {
+  const { room, socket } = await openRoom(await createRoomEnvironment());
+  await socket.emitMessage({ type: 'room.left', roomId: room.id, reason: 'timedOut' });
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Rooms'));
+});
+
+it('tells the user without navigating when a minimized room times out', async () => {
+  const { room, socket } = await openRoom(await createRoomEnvironment());
+  await pressButton('Minimize room');
+  await screen.findByRole('button', { name: 'Return to the room: Half-time' });
+  await socket.emitMessage({ type: 'room.left', roomId: room.id, reason: 'timedOut' });
+  expect(await screen.findByText('You lost the connection to the room')).toBeOnTheScreen();
+  expect(getCurrentRoute().name).toBe('Feed');
+});
+
+it('hides a listener as soon as the user blocks them', async () => {
+  const listener = buildParticipant();
+  const { socket } = await openRoom(await createRoomEnvironment(), [listener]);
+  await screen.findByRole('button', { name: 'Leo Brandt, Listener' });
+  await socket.emitEvent({ type: 'block.changed', userId: listener.user.id, isBlocked: true });
+  expect(screen.queryByRole('button', { name: 'Leo Brandt, Listener' })).toBeNull();
+});
+
+it('shows the raised hand before the request is sent', async () => {
+  const { server } = await openRoom(await createRoomEnvironment());
+  fireEvent.press(await screen.findByRole('button', { name: 'Raise hand' }));
+  expect(server.getRequests('PUT /rooms/{roomId}/me/hand')).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Lower hand' })).toBeOnTheScreen();
+});
+
+describe('a denied microphone permission', () => {
+  async function denyPermission(ownRole) {
+    const environment = await createRoomEnvironment(ownRole);
+    environment.platform.permissions.requestMicrophone.mockResolvedValue(false);
+    await openRoom(environment);
+    await screen.findByText('Allow the microphone to speak');
+    const getReleases = () => environment.server.getRequests('DELETE /rooms/{id}/me/speaker-slot');
+    return { ...environment, getReleases };
+  }
+
+  it("frees a speaker's slot", async () => {
+    const { getReleases } = await denyPermission('speaker');
+    await waitFor(() => expect(getReleases()).toHaveLength(1));
+  });
+
+  it("keeps the host's slot", async () => {
+    const { getReleases } = await denyPermission('host');
+    expect(getReleases()).toEqual([]);
+  });
+
+  it('leads to Settings', async () => {
+    const { platform } = await denyPermission('speaker');
+    await pressButton('Open Settings');
+    await waitFor(() => expect(platform.permissions.openSettings).toHaveBeenCalled());
+  });
+});
+
+it.each([
+  ['listener', 0],
+  ['cohost', 1],
+])('shows a %s %i tiles of a blocked listener', async (ownRole, expected) => {
+  const environment = await createRoomEnvironment(ownRole);
+  const blocked = buildParticipant();
+  const admission = { room: environment.room, blockedUserIds: [blocked.user.id] };
+  environment.server.on('PUT /rooms/{roomId}/me', admission);
+  await openRoom(environment, [
+    blocked,
+    buildParticipant({ user: buildUser({ displayName: 'Eva' }) }),
+  ]);
+  await screen.findByRole('button', { name: 'Eva, Listener' });
+  expect(screen.queryAllByRole('button', { name: /^Leo Brandt/ })).toHaveLength(expected);
+});
+
+describe('rendering', () => {
+  async function watchTileRenders() {
+    const speaker = buildParticipant({ role: 'speaker', isMicrophoneOn: true });
+    const others = [speaker, buildParticipant({ role: 'host' }), buildParticipant()];
+    const environment = await openRoom(await createRoomEnvironment(), others);
+    await screen.findByRole('button', { name: 'Leo Brandt, Listener' });
+    // Each render of a tile computes its accessibility label once.
+    const spy = jest.spyOn(participantDescription, 'describeParticipant').mockClear();
+    const getRenderedIds = () => spy.mock.calls.map(([participant]) => participant.user.id);
+    return { ...environment, speaker, getRenderedIds };
+  }
+
+  it('renders only the tile of a new active speaker', async () => {
+    const { room, socket, speaker, getRenderedIds } = await watchTileRenders();
+    const userIds = [speaker.user.id];
+    await socket.emitMessage({ type: 'room.activeSpeakers', roomId: room.id, userIds });
+    expect(getRenderedIds()).toEqual(userIds);
+  });
+
+  it('renders only the tile of a changed participant', async () => {
+    const { emitChange, speaker, getRenderedIds } = await watchTileRenders();
+    await emitChange({ participants: [{ ...speaker, isMicrophoneOn: false }] });
+    expect(getRenderedIds()).toEqual([speaker.user.id]);
+  });
+
+  it("renders only the sender's badge for a reaction", async () => {
+    const { room, socket, speaker, getRenderedIds } = await watchTileRenders();
+    const reactions = [{ userId: speaker.user.id, kind: 'fire' }];
+    await socket.emitMessage({ type: 'room.reactions', roomId: room.id, reactions });
+    expect(screen.getByRole('button', { name: 'Leo Brandt, Speaker' })).toHaveTextContent(/🔥/);
+    expect(getRenderedIds()).toEqual([]);
+  });
+});
