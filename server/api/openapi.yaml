@@ -1284,7 +1284,9 @@ paths:
     post:
       operationId: decideReport
       x-access: moderator
-      description: Resolves every open report of the target, and erases their snapshots and notes.
+      description: |
+        Resolves every open report of the target, and erases their snapshots and notes.
+        Errors: `reportAlreadyHandled`, and `authorDeleted` for a suspension.
       parameters:
         - $ref: '#/components/parameters/ReportID'
       requestBody:
@@ -2186,6 +2188,7 @@ components:
         - messageEmpty
         - recipientUnavailable
         - reportAlreadyHandled
+        - authorDeleted
         - scheduleTooSoon
         - scheduleTooLate
         - tooManyRooms

@@ -49,7 +49,9 @@ paths:
     post:
       operationId: decideReport
       x-access: moderator
-      description: Resolves every open report of the target, and erases their snapshots and notes.
+      description: |
+        Resolves every open report of the target, and erases their snapshots and notes.
+        Errors: `reportAlreadyHandled`, and `authorDeleted` for a suspension.
       parameters:
         - $ref: '#/components/parameters/ReportID'
       requestBody:
@@ -99,10 +101,11 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 components:
   parameters:
-    ReportID: { name: reportId, in: path, required: true, schema: { $ref: '#/components/schemas/ID' } }
+    ReportID:
+      { name: reportId, in: path, required: true, schema: { $ref: '#/components/schemas/ID' } }
   schemas:
     ErrorCode:
-      enum: [reportAlreadyHandled]
+      enum: [reportAlreadyHandled, authorDeleted]
     ReportTargetType:
       type: string
       enum: [topic, reply, feedItem, comment, message, user, room, albumPhoto, roomChatMessage]

@@ -12,6 +12,7 @@ import (
 	"floodlight/internal/feed"
 	"floodlight/internal/forum"
 	"floodlight/internal/friends"
+	"floodlight/internal/games"
 	"floodlight/internal/leaderboard"
 	"floodlight/internal/media"
 	"floodlight/internal/messages"
@@ -27,6 +28,7 @@ func DeleteAccount(ctx context.Context, tx *database.Tx, userID uuid.UUID) error
 	return users.RunSteps(ctx, tx, userID,
 		auth.RevokeSessions,
 		rooms.DeleteUserData,
+		games.WithdrawUser,
 		messages.DeleteUserData,
 		forum.DeleteUserData,
 		feed.DeleteUserData,

@@ -11,6 +11,7 @@ import (
 	"floodlight/internal/apierror"
 	"floodlight/internal/database"
 	"floodlight/internal/friends"
+	"floodlight/internal/games"
 	"floodlight/internal/notifications"
 	"floodlight/internal/pagination"
 	"floodlight/internal/realtime"
@@ -19,9 +20,11 @@ import (
 )
 
 // separationSteps run when a block is created.
-var separationSteps = []func(ctx context.Context, tx *database.Tx, firstID, secondID uuid.UUID) error{
+var separationSteps = []func(ctx context.Context, tx *database.Tx, blockerID, blockedID uuid.UUID) error{
 	rooms.SeparateUsers,
+	games.ApplyBlock,
 	friends.EndFriendship,
+	// The steps above can create notifications.
 	notifications.DeleteBetweenUsers,
 }
 
@@ -65,8 +68,10 @@ func (s *Service) BlockUser(ctx context.Context, blockerID, blockedID uuid.UUID)
 // UnblockUser lifts the caller's own block, if there is one.
 func (s *Service) UnblockUser(ctx context.Context, blockerID, blockedID uuid.UUID) error {
 	return users.RunAsUser(ctx, s.db, blockerID, func(tx *database.Tx) error {
-		announceChange(tx, blockerID, blockedID)
-		_, err := tx.Exec(ctx, `DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2`, blockerID, blockedID)
+		result, err := tx.Exec(ctx, `DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2`, blockerID, blockedID)
+		if result.RowsAffected() > 0 {
+			announceChange(tx, blockerID, blockedID)
+		}
 		return err
 	})
 }

@@ -62,6 +62,9 @@ func applyDecision(ctx context.Context, tx *database.Tx, moderatorID uuid.UUID, 
 	if err != nil {
 		return err
 	}
+	if request.SuspensionLength != nil && entry.Author.IsDeleted {
+		return apierror.Conflict(api.ErrorCodeAuthorDeleted, "suspensionLength is set, but the author's account is deleted")
+	}
 	decided := action{
 		id:               request.ID,
 		actionType:       getActionType(request),

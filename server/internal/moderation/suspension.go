@@ -9,6 +9,7 @@ import (
 	"floodlight/internal/api"
 	"floodlight/internal/auth"
 	"floodlight/internal/database"
+	"floodlight/internal/games"
 	"floodlight/internal/leaderboard"
 	"floodlight/internal/rooms"
 	"floodlight/internal/users"
@@ -21,7 +22,7 @@ func (s *Service) LiftSuspension(ctx context.Context, moderatorID, userID uuid.U
 			return err
 		}
 		isSuspended, err := database.QueryValue[bool](ctx, tx,
-			`SELECT EXISTS (SELECT FROM users WHERE id = $1 AND status = 'suspended')`, userID)
+			`SELECT EXISTS (SELECT FROM users WHERE id = $1 AND status = 'suspended' AND coalesce(suspended_until > $2, true))`, userID, tx.Now)
 		if err != nil || !isSuspended {
 			return err
 		}
@@ -43,6 +44,7 @@ func suspendUser(ctx context.Context, tx *database.Tx, userID uuid.UUID, length 
 	return users.RunSteps(ctx, tx, userID,
 		auth.RevokeSessions,
 		rooms.LeaveCurrentRoom,
+		games.WithdrawUser,
 		leaderboard.UpdateEligibility,
 	)
 }
