@@ -2590,17 +2590,17 @@ components:
     TopicSummary:
       type: object
       additionalProperties: false
-      required: [id, title, author, replyCount, newReplyCount, lastReplyAt, hasPoll, hasImages, hasLiveRoom]
+      required: [id, title, lastPoster, isLastPostReply, replyCount, newReplyCount, lastReplyAt, hasPoll, hasImages, hasLiveRoom]
       properties:
         id:
           $ref: '#/components/schemas/ID'
         title:
           type: string
-        author:
+        lastPoster:
           $ref: '#/components/schemas/UserSummary'
-        lastReplier:
-          description: Absent without replies, or if a block hides that user.
-          allOf: [{$ref: '#/components/schemas/UserSummary'}]
+        isLastPostReply:
+          type: boolean
+          description: False without replies, or if a block hides the last one. `lastPoster` is then the author.
         replyCount:
           type: integer
         newReplyCount:

@@ -23,6 +23,8 @@ CREATE TABLE topics (
   author_id uuid NOT NULL REFERENCES users,
   title varchar(120) NOT NULL,
   body varchar(10000) NOT NULL,
+  has_poll boolean NOT NULL DEFAULT false,
+  has_images boolean NOT NULL DEFAULT false,
   upvotes integer NOT NULL DEFAULT 0,
   reply_count integer NOT NULL DEFAULT 0,
   -- The sequence number of the newest reply, removed or not.

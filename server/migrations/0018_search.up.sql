@@ -14,6 +14,7 @@ CREATE TABLE search_documents (
   topic_id uuid NOT NULL,
   -- 0 for the opening post.
   sequence integer NOT NULL,
+  is_topic boolean GENERATED ALWAYS AS (sequence = 0) STORED,
   position bigint GENERATED ALWAYS AS IDENTITY,
   author_id uuid NOT NULL,
   words tsvector NOT NULL,
@@ -21,7 +22,7 @@ CREATE TABLE search_documents (
   PRIMARY KEY (topic_id, sequence)
 );
 CREATE INDEX search_documents_words_index ON search_documents USING gin (words);
-CREATE INDEX search_documents_time_index ON search_documents ((sequence = 0), created_at, position);
+CREATE INDEX search_documents_time_index ON search_documents (is_topic, created_at, position);
 
 CREATE FUNCTION index_post() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE

@@ -313,14 +313,25 @@ components:
       type: object
       additionalProperties: false
       required:
-        [id, title, author, replyCount, newReplyCount, lastReplyAt, hasPoll, hasImages, hasLiveRoom]
+        [
+          id,
+          title,
+          lastPoster,
+          isLastPostReply,
+          replyCount,
+          newReplyCount,
+          lastReplyAt,
+          hasPoll,
+          hasImages,
+          hasLiveRoom,
+        ]
       properties:
         id: { $ref: '#/components/schemas/ID' }
         title: { type: string }
-        author: { $ref: '#/components/schemas/UserSummary' }
-        lastReplier:
-          description: Absent without replies, or if a block hides that user.
-          allOf: [{ $ref: '#/components/schemas/UserSummary' }]
+        lastPoster: { $ref: '#/components/schemas/UserSummary' }
+        isLastPostReply:
+          type: boolean
+          description: False without replies, or if a block hides the last one. `lastPoster` is then the author.
         replyCount: { type: integer }
         newReplyCount: { type: integer, description: 0 for a topic that the user has never opened. }
         lastReplyAt:

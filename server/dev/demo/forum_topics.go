@@ -8,6 +8,36 @@ import (
 
 var demoTopics = []demoTopic{
 	{
+		category: "Match day", author: "eva_l", age: 3 * day,
+		title: "Under-18s beat Millbrook 4-2, and the left winger is ridiculous",
+		body:  "Two goals, one assist and a nutmeg that made their coach laugh. Remember the name: Tayo Bankole.",
+		replies: []demoReply{
+			{80, "raj_n", "Lovely. Now let's all agree to tell nobody.", 1, noQuote},
+		},
+	},
+	{
+		category: "Match day", author: "zoe_h", age: 2 * day,
+		title: "First derby in the North Stand: what do I need to know?",
+		body:  "Moved over from the family end after six years. Be gentle.",
+		replies: []demoReply{
+			{10, "tom_v", "Tie your shoes properly.", 2, noQuote},
+			{45, "kai_b", "Nobody sits in their actual seat. Nobody sits.", 0, noQuote},
+		},
+	},
+	{
+		category: "Match day", author: "bo_c", age: 26 * time.Hour,
+		title: "Lost: blue and white bobble hat, block C",
+		body:  "Knitted by my nan and unbeaten in eleven games. We all need it back.",
+	},
+	{
+		category: "Transfers", author: "uma_r", age: 4 * day,
+		title: "Done deal: Mensah signs until 2030",
+		body:  "No release clause, according to the local paper. Best bit of business we will do all year.",
+		replies: []demoReply{
+			{5, "ana_s", "Framing the announcement photo. He looks like he's being held hostage but I don't care.", 0, noQuote},
+		},
+	},
+	{
 		category: "Kits and history", author: "tom_v", age: 6 * day, upvotes: 4,
 		title:  "The 1994 away shirt",
 		body:   "Found my dad's in the loft, still with the sponsor peeling off. Everyone hated it at the time and now it goes for more than a season ticket. Best thing we have ever worn?",

@@ -78,7 +78,7 @@ func TestBlockHidesRepliesBeforeTheLimitApplies(t *testing.T) {
 
 	assert.Equal(t, []int{4, 5}, getSequences(listReplies(viewer, topic, "limit=2")))
 	assert.Equal(t, 2, testserver.Decode[api.NewReplyCount](viewer.Get(getTopicPath(topic)+"/new-reply-count?after=0")).Count)
-	assert.Nil(t, listTopics(viewer, "").Items[0].LastReplier)
+	assert.Equal(t, viewer.ID, listTopics(viewer, "").Items[0].LastPoster.ID)
 	viewer.Put(getReplyPath(hiddenReply)+"/upvote", nil).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 

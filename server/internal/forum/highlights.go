@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"floodlight/internal/api"
 	"floodlight/internal/database"
@@ -101,16 +100,16 @@ func loadEntries(ctx context.Context, q database.Querier, viewerID, topicID uuid
 	return entries, err
 }
 
+// listReplyStatistics reads three arrays, which costs less than a row per reply.
 func listReplyStatistics(ctx context.Context, q database.Querier, viewerID, topicID uuid.UUID) ([]replyStatistic, error) {
-	rows, err := q.Query(ctx, `SELECT sequence, upvotes, created_at FROM replies WHERE topic_id = $2 AND `+isReplyVisible, viewerID, topicID)
-	if err != nil {
-		return nil, err
+	var sequences, upvotes []int32
+	var times []time.Time
+	err := q.QueryRow(ctx, `
+		SELECT array_agg(sequence), array_agg(upvotes), array_agg(created_at) FROM replies WHERE topic_id = $2 AND `+isReplyVisible,
+		viewerID, topicID).Scan(&sequences, &upvotes, &times)
+	statistics := make([]replyStatistic, len(times))
+	for index := range statistics {
+		statistics[index] = replyStatistic{sequence: int(sequences[index]), upvotes: int(upvotes[index]), createdAt: times[index]}
 	}
-	var statistics []replyStatistic
-	var row replyStatistic
-	_, err = pgx.ForEachRow(rows, []any{&row.sequence, &row.upvotes, &row.createdAt}, func() error {
-		statistics = append(statistics, row)
-		return nil
-	})
 	return statistics, err
 }

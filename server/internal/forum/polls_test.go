@@ -168,6 +168,7 @@ func TestPollWithoutVotesCanBeRemoved(t *testing.T) {
 	actual := testserver.Decode[api.Topic](author.Put(getTopicPath(topic), api.UpdateTopicRequest{Title: topic.Title, RemovesPoll: new(true)}))
 
 	assert.Nil(t, actual.Poll)
+	assert.False(t, listTopics(author, "").Items[0].HasPoll)
 }
 
 func TestClosingTimeCanChangeOnlyWhileThePollIsOpen(t *testing.T) {

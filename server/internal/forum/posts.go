@@ -88,16 +88,13 @@ func creditNewPost(ctx context.Context, tx *database.Tx, kind postKind, authorID
 	return err
 }
 
-// isIDInUse reports whether a create request is a replay. It fails if id is another user's.
-func isIDInUse(ctx context.Context, tx *database.Tx, kind postKind, authorID, id uuid.UUID) (bool, error) {
-	storedAuthorID, err := database.FindValue[uuid.UUID](ctx, tx, `SELECT author_id FROM `+kind.table+` WHERE id = $1`, id)
-	if err != nil || storedAuthorID == nil {
-		return false, err
-	}
-	if *storedAuthorID != authorID {
+// isReplay reports whether a create request repeats an earlier one. storedAuthorID is the author of the
+// post that already has the request's id, if any. It fails if that is another user.
+func isReplay(storedAuthorID *uuid.UUID, authorID, id uuid.UUID) (bool, error) {
+	if storedAuthorID != nil && *storedAuthorID != authorID {
 		return false, apierror.IDConflict(id)
 	}
-	return true, nil
+	return storedAuthorID != nil, nil
 }
 
 // describeIDConflict covers another user's concurrent insert of the same id.

@@ -51,7 +51,7 @@ func TestDeletingTheLastReplyRevertsToThePreviousReplier(t *testing.T) {
 
 	actual := listTopics(author, "").Items[0]
 	assert.Equal(t, previous.CreatedAt, actual.LastReplyAt)
-	assert.Equal(t, replier.ID, actual.LastReplier.ID)
+	assert.Equal(t, replier.ID, actual.LastPoster.ID)
 }
 
 func TestQuoteOfADeletedReplyIsUnavailable(t *testing.T) {

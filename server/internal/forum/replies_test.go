@@ -27,7 +27,7 @@ func TestReplyMovesTheTopicUpAndAwardsFivePoints(t *testing.T) {
 	assert.Equal(t, topic.ID, actual.ID)
 	assert.Equal(t, 1, actual.ReplyCount)
 	assert.Equal(t, reply.CreatedAt, actual.LastReplyAt)
-	assert.Equal(t, replier.ID, actual.LastReplier.ID)
+	assert.Equal(t, replier.ID, actual.LastPoster.ID)
 	assert.Equal(t, 5, replier.GetAccount().Points)
 }
 

@@ -55,36 +55,36 @@ func (s *Service) CreateReply(ctx context.Context, authorID, topicID uuid.UUID, 
 		return api.Reply{}, apierror.InvalidField("quotesTopic", "cannot be combined with quotedReplyId")
 	}
 	return runAsUser(ctx, s.db, authorID, func(tx *database.Tx) (api.Reply, error) {
-		isReplay, err := isIDInUse(ctx, tx, replyPosts, authorID, request.ID)
+		topic, err := lockReplyTarget(ctx, tx, authorID, topicID, request.ID)
 		if err != nil {
 			return api.Reply{}, err
 		}
-		if isReplay {
+		isStored, err := isReplay(topic.StoredReplyAuthorID, authorID, request.ID)
+		if err != nil {
+			return api.Reply{}, err
+		}
+		if isStored {
 			return getReply(ctx, tx, authorID, request.ID)
 		}
-		return appendReply(ctx, tx, authorID, topicID, request)
+		return appendReply(ctx, tx, authorID, topic, request)
 	})
 }
 
-func appendReply(ctx context.Context, tx *database.Tx, authorID, topicID uuid.UUID, request api.CreateReplyRequest) (api.Reply, error) {
-	topic, err := lockTopic(ctx, tx, authorID, topicID)
+func appendReply(ctx context.Context, tx *database.Tx, authorID uuid.UUID, topic replyTarget, request api.CreateReplyRequest) (api.Reply, error) {
+	if err := checkQuotedReply(ctx, tx, authorID, topic.ID, request.QuotedReplyID); err != nil {
+		return api.Reply{}, err
+	}
+	reply, err := insertReply(ctx, tx, authorID, topic.topicHeader, request)
 	if err != nil {
 		return api.Reply{}, err
 	}
-	if err := checkQuotedReply(ctx, tx, authorID, topicID, request.QuotedReplyID); err != nil {
-		return api.Reply{}, err
-	}
-	reply, err := insertReply(ctx, tx, authorID, topic, request)
-	if err != nil {
-		return api.Reply{}, err
-	}
-	if err := feed.RecordReply(ctx, tx, authorID, topicID, reply.ID); err != nil {
+	if err := feed.RecordReply(ctx, tx, authorID, topic.ID, reply.ID); err != nil {
 		return api.Reply{}, err
 	}
 	if err := creditNewPost(ctx, tx, replyPosts, authorID, reply.ID); err != nil {
 		return api.Reply{}, err
 	}
-	tx.PublishAfterCommit(subjectTopicChanged, topicID)
+	tx.PublishAfterCommit(subjectTopicChanged, topic.ID)
 	return reply, notifyOfReply(ctx, tx, topic, reply)
 }
 
@@ -100,25 +100,24 @@ func checkQuotedReply(ctx context.Context, tx *database.Tx, authorID, topicID uu
 }
 
 // notifyOfReply tells the quoted user and the topic's author. A user who is both is told once.
-func notifyOfReply(ctx context.Context, tx *database.Tx, topic topicHeader, reply api.Reply) error {
+func notifyOfReply(ctx context.Context, tx *database.Tx, topic replyTarget, reply api.Reply) error {
 	if reply.Quote != nil && reply.Quote.Source != nil {
 		quotedUserID := reply.Quote.Source.Author.ID
-		err := notifyUnlessMuted(ctx, tx, quotedUserID, api.NotificationTypeQuote, topic, reply)
+		isAccepted, err := acceptsNotifications(ctx, tx, quotedUserID, topic.topicHeader)
+		if err == nil && isAccepted {
+			err = notifyUser(ctx, tx, quotedUserID, api.NotificationTypeQuote, topic.topicHeader, reply)
+		}
 		if err != nil || quotedUserID == topic.AuthorID {
 			return err
 		}
 	}
-	return notifyUnlessMuted(ctx, tx, topic.AuthorID, api.NotificationTypeTopicReply, topic, reply)
-}
-
-func notifyUnlessMuted(ctx context.Context, tx *database.Tx, recipientID uuid.UUID, notificationType api.NotificationType, topic topicHeader, reply api.Reply) error {
-	if recipientID == reply.Author.ID {
+	if topic.IsMutedByAuthor {
 		return nil
 	}
-	isAccepted, err := acceptsNotifications(ctx, tx, recipientID, topic)
-	if err != nil || !isAccepted {
-		return err
-	}
+	return notifyUser(ctx, tx, topic.AuthorID, api.NotificationTypeTopicReply, topic.topicHeader, reply)
+}
+
+func notifyUser(ctx context.Context, tx *database.Tx, recipientID uuid.UUID, notificationType api.NotificationType, topic topicHeader, reply api.Reply) error {
 	return notifications.Create(ctx, tx, notifications.Occurrence{
 		Type:        notificationType,
 		ActorID:     &reply.Author.ID,

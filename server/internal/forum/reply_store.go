@@ -39,6 +39,22 @@ const (
 	maxNewReplyCount = 100
 )
 
+// replyTarget is a locked topic, with the other facts that a new reply needs, read in one round trip.
+type replyTarget struct {
+	topicHeader
+	IsMutedByAuthor bool
+	// StoredReplyAuthorID is the author of the reply that already has the new reply's id, if any.
+	StoredReplyAuthorID *uuid.UUID
+}
+
+func lockReplyTarget(ctx context.Context, tx *database.Tx, viewerID, topicID, replyID uuid.UUID) (replyTarget, error) {
+	return findRequiredRow[replyTarget](ctx, tx, "topic", `
+		SELECT `+topicHeaderColumns+`,
+			coalesce((SELECT is_muted FROM topic_readers WHERE user_id = topics.author_id AND topic_id = $2), false) AS is_muted_by_author,
+			(SELECT author_id FROM replies WHERE id = $3) AS stored_reply_author_id
+		FROM topics WHERE id = $2 AND `+isTopicVisible+` FOR NO KEY UPDATE`, viewerID, topicID, replyID)
+}
+
 func getReply(ctx context.Context, q database.Querier, viewerID, replyID uuid.UUID) (api.Reply, error) {
 	return findRequiredRow[api.Reply](ctx, q, "reply",
 		`SELECT `+replyColumns+` FROM replies WHERE id = $2 AND `+replyPosts.isVisible, viewerID, replyID)

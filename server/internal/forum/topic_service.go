@@ -27,8 +27,12 @@ func (s *Service) ListTopics(ctx context.Context, viewerID, categoryID uuid.UUID
 // CreateTopic opens a topic. A replay returns the stored one.
 func (s *Service) CreateTopic(ctx context.Context, authorID uuid.UUID, request api.CreateTopicRequest) (api.Topic, error) {
 	return runAsUser(ctx, s.db, authorID, func(tx *database.Tx) (api.Topic, error) {
-		isReplay, err := isIDInUse(ctx, tx, topicPosts, authorID, request.ID)
-		if err == nil && !isReplay {
+		storedAuthorID, err := database.FindValue[uuid.UUID](ctx, tx, `SELECT author_id FROM topics WHERE id = $1`, request.ID)
+		if err != nil {
+			return api.Topic{}, err
+		}
+		isStored, err := isReplay(storedAuthorID, authorID, request.ID)
+		if err == nil && !isStored {
 			err = openTopic(ctx, tx, authorID, request)
 		}
 		if err != nil {
@@ -98,7 +102,7 @@ func editTopic(ctx context.Context, tx *database.Tx, topic api.Topic, request ap
 	if !hasPollChanged && !haveImagesChanged && topic.Title == request.Title && topic.Body == request.Body {
 		return nil
 	}
-	return updateTopicText(ctx, tx, topic.ID, request.Title, request.Body)
+	return updateTopic(ctx, tx, topic.ID, request)
 }
 
 func setTopicImages(ctx context.Context, tx *database.Tx, authorID, topicID uuid.UUID, imageIDs []uuid.UUID) error {

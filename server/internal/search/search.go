@@ -15,8 +15,9 @@ import (
 
 const (
 	excerptLength = 200
-	// excerptLead is the number of characters that an excerpt keeps before the match.
-	excerptLead = 40
+	// An excerpt starts excerptLead characters before a match that lies beyond maxUncutPosition.
+	maxUncutPosition = 90
+	excerptLead      = 40
 )
 
 // replanningQuerier plans each statement for its arguments. The time index suits a common word and
@@ -40,7 +41,7 @@ func searchPosts(ctx context.Context, q database.Querier, viewerID uuid.UUID, pa
 			matches.created_at, matches.position
 		FROM (
 			SELECT topic_id, sequence, author_id, created_at, position FROM search_documents
-			WHERE words @@ to_search_query($5) AND (sequence = 0) = $6 AND (created_at, position) < ($1, $2)
+			WHERE words @@ to_search_query($5) AND is_topic = $6 AND (created_at, position) < ($1, $2)
 				AND author_id NOT IN (SELECT hidden_id FROM hidden)
 				AND (SELECT author_id FROM topics WHERE id = topic_id) NOT IN (SELECT hidden_id FROM hidden)
 			ORDER BY created_at DESC, position DESC LIMIT $3
@@ -49,9 +50,11 @@ func searchPosts(ctx context.Context, q database.Querier, viewerID uuid.UUID, pa
 		LEFT JOIN replies ON replies.topic_id = matches.topic_id AND replies.sequence = matches.sequence,
 		LATERAL (
 			SELECT start, substr(body, start, $9) AS text
-			FROM coalesce(replies.body, topics.body) AS body, greatest(strpos(fold_text(body), fold_text($7)) - $8, 1) AS start
+			FROM coalesce(replies.body, topics.body) AS body,
+				strpos(fold_text(body), fold_text($7)) AS match_position,
+				LATERAL (SELECT CASE WHEN match_position > $10 THEN match_position - $8 ELSE 1 END) AS cut (start)
 		) AS excerpt
 		ORDER BY matches.created_at DESC, matches.position DESC`,
-		viewerID, parameters.Query, parameters.PostType == api.PostTypeTopic, firstWord, excerptLead, excerptLength)
+		viewerID, parameters.Query, parameters.PostType == api.PostTypeTopic, firstWord, excerptLead, excerptLength, maxUncutPosition)
 	return api.PostSearchPage(page), err
 }

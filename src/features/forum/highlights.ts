@@ -3,6 +3,7 @@ import { formatDay, formatTime } from '../../shared/format/time';
 import type { Topic, TopicHighlights } from './types';
 
 const minReplyCountForHighlights = 50;
+const intervalsPerSmoothingStep = 36;
 const secondsPerHour = 3_600;
 const secondsPerDay = 24 * secondsPerHour;
 
@@ -27,4 +28,16 @@ export function formatDuration(seconds: number): string {
   return seconds < 2 * secondsPerDay
     ? t('common:time.hours', { count: Math.round(seconds / secondsPerHour) })
     : t('common:time.days', { count: Math.round(seconds / secondsPerDay) });
+}
+
+/** A weighted moving average, so that the chart shows a topic's pace instead of single replies. */
+export function smoothCounts(counts: number[]): number[] {
+  const radius = Math.floor(counts.length / intervalsPerSmoothingStep);
+  return counts.map((_, index) => {
+    let sum = 0;
+    for (let offset = -radius; offset <= radius; offset++) {
+      sum += (counts[index + offset] ?? 0) * (radius + 1 - Math.abs(offset));
+    }
+    return sum / (radius + 1) ** 2;
+  });
 }

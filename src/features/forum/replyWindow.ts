@@ -60,6 +60,13 @@ export function prependPage(window: ReplyWindow, page: ReplyWindow): ReplyWindow
   };
 }
 
+/** Moves the window to `page`. It keeps the user's replies that were posted while the page loaded. */
+export function replaceWindow(window: ReplyWindow, page: ReplyWindow): ReplyWindow {
+  return window.items
+    .filter(({ sequence }) => sequence > page.lastSequence)
+    .reduce(addOwnReply, page);
+}
+
 /** Updates the window's replies from `page` without extending it: new replies wait for a tap. */
 export function refreshReplies(window: ReplyWindow, page: ReplyWindow): ReplyWindow {
   const startSequence = Math.max(window.startSequence, page.startSequence);

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../shared/components/layout/Screen';
@@ -9,6 +10,7 @@ import { useDraft } from '../../../shared/offline/drafts';
 import { TopicSkeleton } from '../components/Skeletons';
 import { TopicThread } from '../components/topic/TopicThread';
 import { useTopic } from '../hooks/useForumQueries';
+import { evictTopicContent } from '../services/forumCache';
 import { emptyReplyDraft, getReplyDraftKey } from '../services/forumDrafts';
 import { copyText } from '../services/postActions';
 
@@ -17,6 +19,7 @@ function UnavailableTopic({ topicId }: { topicId: string }) {
   const { t } = useTranslation('forum');
   const { text } = useDraft(getReplyDraftKey(topicId), emptyReplyDraft).draft;
   const copyAction = { label: t('topic.copyDraft'), onPress: () => void copyText(text) };
+  useEffect(() => evictTopicContent(topicId), [topicId]);
 
   return (
     <UnavailableState

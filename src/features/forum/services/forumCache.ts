@@ -1,4 +1,8 @@
-import { updateCachedData, updatePagedItem } from '../../../shared/api/cacheUpdates';
+import {
+  removePagedItem,
+  updateCachedData,
+  updatePagedItem,
+} from '../../../shared/api/cacheUpdates';
 import { queryClient } from '../../../shared/api/queryClient';
 import { categoriesKey } from '../../../shared/api/useCategories';
 import type { ReplyWindow } from '../replyWindow';
@@ -60,4 +64,11 @@ export function refreshTopic(topicId: string): Promise<unknown> {
   return Promise.all(
     keys.map((getKey) => queryClient.invalidateQueries({ queryKey: getKey(topicId) })),
   );
+}
+
+/** Drops what the device still holds of a topic that is removed or hidden. */
+export function evictTopicContent(topicId: string): void {
+  queryClient.removeQueries({ queryKey: forumKeys.replies(topicId) });
+  queryClient.removeQueries({ queryKey: forumKeys.highlights(topicId) });
+  removePagedItem(forumKeys.topicLists, topicId);
 }

@@ -35,17 +35,19 @@ export interface PostReference {
   replyId?: string;
 }
 
-function toSummary({
-  id,
-  title,
-  author,
-  replyCount,
-  lastReplyAt,
-  poll,
-  images,
-}: Topic): TopicSummary {
-  const flags = { hasPoll: poll !== undefined, hasImages: images.length > 0, hasLiveRoom: false };
-  return { id, title, author, replyCount, lastReplyAt, newReplyCount: 0, ...flags };
+function summarizeNewTopic(topic: Topic): TopicSummary {
+  return {
+    id: topic.id,
+    title: topic.title,
+    lastPoster: topic.author,
+    isLastPostReply: false,
+    replyCount: topic.replyCount,
+    newReplyCount: 0,
+    lastReplyAt: topic.lastReplyAt,
+    hasPoll: topic.poll !== undefined,
+    hasImages: topic.images.length > 0,
+    hasLiveRoom: false,
+  };
 }
 
 export const topicWrite: WriteType<TopicPayload, Topic> = {
@@ -53,7 +55,7 @@ export const topicWrite: WriteType<TopicPayload, Topic> = {
   send: ({ id, payload: { categoryId, values } }) =>
     api.post('/topics', { body: { id, categoryId, ...toTopicRequest(values) } }),
   onSuccess(topic) {
-    prependPagedItem(forumKeys.topicList(topic.categoryId), toSummary(topic));
+    prependPagedItem(forumKeys.topicList(topic.categoryId), summarizeNewTopic(topic));
     void queryClient.invalidateQueries({ queryKey: categoriesKey });
   },
 };

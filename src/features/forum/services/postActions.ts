@@ -1,6 +1,5 @@
 import { t } from 'i18next';
 import { getPlatform } from '../../../platform/platform';
-import { removePagedItem } from '../../../shared/api/cacheUpdates';
 import { api } from '../../../shared/api/client';
 import { queryClient } from '../../../shared/api/queryClient';
 import { showToast } from '../../../shared/components/toast/toastStore';
@@ -13,6 +12,7 @@ import {
   forumKeys,
   invalidateLists,
   invalidateTopic,
+  evictTopicContent,
   updateReply,
   updateReplyWindow,
   updateTopic,
@@ -37,7 +37,7 @@ export async function editTopic(topicId: string, values: TopicValues): Promise<v
 
 export async function deleteTopic(topicId: string): Promise<void> {
   await api.delete('/topics/{topicId}', { path: { topicId } });
-  removePagedItem(forumKeys.topicLists, topicId);
+  evictTopicContent(topicId);
   queryClient.removeQueries({ queryKey: forumKeys.topic(topicId) });
   invalidateLists();
   showToast(t('forum:topic.deleted'));

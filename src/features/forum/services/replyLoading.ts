@@ -5,6 +5,7 @@ import {
   maxWindowSize,
   prependPage,
   refreshReplies,
+  replaceWindow,
   type ReplyWindow,
 } from '../replyWindow';
 import { forumKeys } from './forumCache';
@@ -50,10 +51,17 @@ function getPageQuery(request: WindowRequest, window?: ReplyWindow): PageQuery {
 }
 
 function applyPage(request: WindowRequest, page: ReplyWindow, window?: ReplyWindow): ReplyWindow {
-  if (window && request === 'earlier') {
-    return prependPage(window, page);
+  if (!window) {
+    return page;
   }
-  return window && request === 'later' ? appendPage(window, page) : page;
+  switch (request) {
+    case 'earlier':
+      return prependPage(window, page);
+    case 'later':
+      return appendPage(window, page);
+    default:
+      return replaceWindow(window, page);
+  }
 }
 
 /** Extends or moves the topic's cached window, and returns the new one. */

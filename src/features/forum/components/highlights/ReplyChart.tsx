@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 import { Card } from '../../../../shared/components/Card';
 import { PressableScale } from '../../../../shared/components/PressableScale';
 import { Text } from '../../../../shared/components/Text';
-import { colors } from '../../../../shared/theme/tokens';
-import { formatIntervalStart } from '../../highlights';
+import { formatIntervalStart, smoothCounts } from '../../highlights';
 import type { TopicHighlights } from '../../types';
+import { ActivityCurve, type Point } from './ActivityCurve';
 import { PeakMarker } from './PeakMarker';
 
 interface ReplyChartProps {
@@ -15,29 +14,35 @@ interface ReplyChartProps {
   onSelect: (sequence: number) => void;
 }
 
-const chartHeight = 150;
-/** The touch target of a peak, which also is the room that the tallest bar leaves above it. */
+const chartHeight = 156;
+/** The width of a peak's touch target, and the space that the highest peak leaves above itself. */
 const markerSize = 44;
-const minBarHeight = 2;
-const maxBarWidth = 14;
+/** Keeps the line and the dots inside the drawing. */
+const inset = 4;
 
 export function ReplyChart({ highlights, onSelect }: ReplyChartProps) {
   const { t } = useTranslation('forum');
   const [width, setWidth] = useState(0);
-  const { replyCounts } = highlights;
-  const peaks = highlights.entries.flatMap(({ peak, reply }) => (peak ? [{ ...peak, reply }] : []));
-  const maxCount = Math.max(1, ...replyCounts);
-  const step = width / replyCounts.length;
-  const barWidth = Math.min(step * 0.7, maxBarWidth);
+  const values = smoothCounts(highlights.replyCounts);
+  const maxValue = Math.max(...values);
 
-  const getCenter = (index: number) => (index + 0.5) * step;
-  const getBarHeight = (index: number) =>
-    Math.max(minBarHeight, ((replyCounts[index] ?? 0) / maxCount) * (chartHeight - markerSize));
-  const isInPeak = (index: number) =>
-    peaks.some(({ firstIndex, lastIndex }) => firstIndex <= index && index <= lastIndex);
+  const getPoint = (index: number): Point => ({
+    x: inset + (index / (values.length - 1)) * (width - 2 * inset),
+    y: chartHeight - inset - ((values[index] ?? 0) / maxValue) * (chartHeight - inset - markerSize),
+  });
+  const peaks = highlights.entries.flatMap(({ peak, reply }) =>
+    peak
+      ? [
+          {
+            ...getPoint(peak.busiestIndex),
+            time: formatIntervalStart(highlights, peak.busiestIndex),
+            reply,
+          },
+        ]
+      : [],
+  );
   const start = formatIntervalStart(highlights, 0);
-  const middle = formatIntervalStart(highlights, replyCounts.length / 2);
-  const end = formatIntervalStart(highlights, replyCounts.length);
+  const end = formatIntervalStart(highlights, values.length - 1);
 
   return (
     <Card className="gap-1">
@@ -48,34 +53,20 @@ export function ReplyChart({ highlights, onSelect }: ReplyChartProps) {
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       >
         <View accessible role="img" aria-label={t('highlights.chartLabel', { start, end })}>
-          <Svg width={width} height={chartHeight}>
-            {replyCounts.map((_, index) => (
-              <Rect
-                key={index}
-                x={getCenter(index) - barWidth / 2}
-                y={chartHeight - getBarHeight(index)}
-                width={barWidth}
-                height={getBarHeight(index)}
-                rx={Math.min(barWidth / 2, 3)}
-                fill={isInPeak(index) ? colors.primary : colors.handle}
-              />
-            ))}
-          </Svg>
+          <ActivityCurve
+            width={width}
+            height={chartHeight}
+            points={values.map((_, index) => getPoint(index))}
+            markedPoints={width > 0 ? peaks : []}
+          />
         </View>
-        {peaks.map(({ busiestIndex, reply }, index) => (
+        {peaks.map(({ x, y, time, reply }, index) => (
           <PressableScale
             key={reply.id}
-            aria-label={t('highlights.peakLabel', {
-              number: index + 1,
-              time: formatIntervalStart(highlights, busiestIndex),
-            })}
+            aria-label={t('highlights.peakLabel', { number: index + 1, time })}
             onPress={() => onSelect(reply.sequence)}
-            className="absolute bottom-0 items-center pt-3.5"
-            style={{
-              left: getCenter(busiestIndex) - markerSize / 2,
-              width: markerSize,
-              height: getBarHeight(busiestIndex) + markerSize,
-            }}
+            className="absolute bottom-0 items-center pt-3"
+            style={{ top: y - markerSize, left: x - markerSize / 2, width: markerSize }}
           >
             <PeakMarker number={index + 1} />
           </PressableScale>
@@ -83,7 +74,7 @@ export function ReplyChart({ highlights, onSelect }: ReplyChartProps) {
       </View>
       <View aria-hidden className="mt-1 flex-row justify-between">
         <Text variant="caption">{start}</Text>
-        <Text variant="caption">{middle}</Text>
+        <Text variant="caption">{formatIntervalStart(highlights, (values.length - 1) / 2)}</Text>
         <Text variant="caption">{end}</Text>
       </View>
     </Card>

@@ -12,8 +12,8 @@ import { getDisplayName } from '../../../../shared/format/users';
 import { useNow } from '../../../../shared/hooks/useNow';
 import type { TopicSummary } from '../../types';
 
-function getActivityKey({ replyCount, lastReplier }: TopicSummary) {
-  if (lastReplier) {
+function getActivityKey({ replyCount, isLastPostReply }: TopicSummary) {
+  if (isLastPostReply) {
     return 'list.replied';
   }
   return replyCount === 0 ? 'list.posted' : 'list.active';
@@ -23,8 +23,7 @@ export function TopicCard({ topic }: { topic: TopicSummary }) {
   const { t } = useTranslation('forum');
   const navigation = useNavigation();
   const time = formatRelativeTime(topic.lastReplyAt, { now: useNow(60_000) });
-  const { hasLiveRoom, newReplyCount, hasPoll, hasImages, replyCount } = topic;
-  const user = topic.lastReplier ?? topic.author;
+  const { hasLiveRoom, newReplyCount, hasPoll, hasImages, replyCount, lastPoster } = topic;
 
   return (
     <Card onPress={() => navigation.navigate('Topic', { topicId: topic.id })} className="gap-2.5">
@@ -40,10 +39,10 @@ export function TopicCard({ topic }: { topic: TopicSummary }) {
         {topic.title}
       </Text>
       <View className="flex-row items-center gap-2.5">
-        <Avatar user={user} size={24} />
+        <Avatar user={lastPoster} size={24} />
         <View className="flex-1 flex-row gap-1">
           <Text variant="meta" numberOfLines={1} className="shrink">
-            {getDisplayName(user)}
+            {getDisplayName(lastPoster)}
           </Text>
           <Text variant="meta">{t(getActivityKey(topic), { time })}</Text>
         </View>

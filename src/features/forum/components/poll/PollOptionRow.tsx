@@ -34,6 +34,8 @@ export function PollOptionRow({
   const { text, voteCount } = option;
   const { role, selectedIcon, icon } = controls[poll.mode];
   const percentage = getPercentage(voteCount, poll.voterCount);
+  const isWinner = isClosed && poll.options.every((other) => other.voteCount <= voteCount);
+  const isEmphasized = isClosed ? isWinner : isSelected;
 
   return (
     <Pressable
@@ -47,7 +49,7 @@ export function PollOptionRow({
       <View
         className={clsx(
           'absolute inset-y-0',
-          isSelected ? 'bg-primaryStrong/40' : 'bg-white/[0.08]',
+          isEmphasized ? 'bg-primaryStrong/40' : 'bg-white/[0.08]',
         )}
         style={{ width: `${percentage}%` }}
       />
@@ -62,7 +64,7 @@ export function PollOptionRow({
         <Text variant="meta" color="textSecondary">
           {formatCompactCount(voteCount)}
         </Text>
-        <Text variant="bodyStrong" className="min-w-10 text-right">
+        <Text variant="bodyStrong" className="min-w-11 text-right">
           {t('poll.percentage', { percentage })}
         </Text>
       </View>

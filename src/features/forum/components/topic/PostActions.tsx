@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '../../../../shared/components/Chip';
+import { IconLabel } from '../../../../shared/components/IconLabel';
 import { formatCompactCount } from '../../../../shared/format/numbers';
 import { getDisplayName } from '../../../../shared/format/users';
 import { useQueuedState } from '../../../../shared/offline/useQueuedWrites';
@@ -25,15 +26,24 @@ export function PostActions({ post, onQuote, trailing, ...reference }: PostActio
 
   return (
     <View className="flex-row items-center gap-2.5">
-      <Chip
-        role="checkbox"
-        icon="arrow-up"
-        label={count > 0 || isOwn ? formatCompactCount(count) : t('post.upvote')}
-        accessibilityLabel={t(isOwn ? 'post.upvoteCount' : 'post.upvoteLabel', { count })}
-        isSelected={isUpvoted}
-        isDisabled={isOwn}
-        onPress={() => enqueueWrite(upvoteWrite, { ...reference, isUpvoted: !isUpvoted })}
-      />
+      {isOwn ? (
+        <View className="px-2">
+          <IconLabel
+            icon="arrow-up"
+            text={formatCompactCount(count)}
+            label={t('post.upvoteCount', { count })}
+          />
+        </View>
+      ) : (
+        <Chip
+          role="checkbox"
+          icon="arrow-up"
+          label={count > 0 ? formatCompactCount(count) : t('post.upvote')}
+          accessibilityLabel={t('post.upvoteLabel', { count })}
+          isSelected={isUpvoted}
+          onPress={() => enqueueWrite(upvoteWrite, { ...reference, isUpvoted: !isUpvoted })}
+        />
+      )}
       <Chip
         icon="return-up-back"
         label={t('post.quote')}

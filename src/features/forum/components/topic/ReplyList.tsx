@@ -126,7 +126,7 @@ export function ReplyList({
         onRefresh={() => refreshTopic(topicId)}
         hasFloatingButton={newReplyCount > 0}
         skeleton={<ReplyListSkeleton />}
-        empty={<Text color="textSecondary">{t('replies.empty')}</Text>}
+        empty={newReplyCount === 0 && <Text color="textSecondary">{t('replies.empty')}</Text>}
       />
       <ReplyListControls
         replies={replies}
