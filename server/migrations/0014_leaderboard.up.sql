@@ -16,9 +16,27 @@ CREATE TABLE popularity_scores (
   friend_count integer NOT NULL,
   score integer NOT NULL GENERATED ALWAYS AS (upvote_count + like_count + 3 * friend_count) STORED,
   PRIMARY KEY (user_id, week)
--- Counting the higher scores reads only the index as long as the table is vacuumed often.
-) WITH (autovacuum_vacuum_scale_factor = 0.01);
+);
 CREATE INDEX popularity_scores_rank_index ON popularity_scores (week, score, user_id);
+
+-- How many users have each score, so that a rank is a sum over scores and not a count of users.
+-- A change appends rows instead of updating a row that many users share; a job merges them.
+CREATE TABLE popularity_histogram (
+  week date NOT NULL,
+  score integer NOT NULL,
+  user_count integer NOT NULL
+);
+
+CREATE FUNCTION append_to_popularity_histogram() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO popularity_histogram
+  SELECT * FROM (VALUES (OLD.week, OLD.score, -1), (NEW.week, NEW.score, 1)) AS changes (week, score, user_count)
+  WHERE score > 0;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER popularity_histogram_trigger AFTER INSERT OR UPDATE OR DELETE ON popularity_scores
+FOR EACH ROW EXECUTE FUNCTION append_to_popularity_histogram();
 
 -- Suspended and deleted users. They have no score, and what they gave counts for nobody.
 CREATE TABLE leaderboard_exclusions (

@@ -64,6 +64,11 @@ var checks = []check{
 	{"gift_codes.used_count", `
 		SELECT id, used_count, (SELECT count(*) FROM gift_code_redemptions WHERE gift_code_id = gift_codes.id)
 		FROM gift_codes`},
+	{"popularity_histogram.user_count", `
+		SELECT (week, score), sum(stored), sum(counted) FROM (
+			SELECT week, score, user_count, 0 FROM popularity_histogram
+			UNION ALL SELECT week, score, 0, 1 FROM popularity_scores WHERE score > 0
+		) AS counts (week, score, stored, counted) GROUP BY week, score`},
 	{"popularity_scores (upvotes, likes, friends, score)", popularityQuery},
 }
 

@@ -3,6 +3,7 @@ package leaderboard_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -68,6 +69,21 @@ func TestUserOutsideTopHundredGetsOwnRank(t *testing.T) {
 
 	assert.Len(t, actual.Entries, 100)
 	assert.Equal(t, new(103), actual.Own.Rank)
+}
+
+func TestMergingHistogramKeepsRank(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	createUserWithScore(server, 2)
+	createUserWithScore(server, 2)
+	user := createUserWithScore(server, 1)
+
+	server.Clock.Advance(time.Minute)
+
+	testserver.WaitUntil(t, "the histogram has one row per period and score", func() bool {
+		return testserver.QueryValue[int](server, `SELECT count(*) FROM popularity_histogram`) == 4
+	})
+	assert.Equal(t, new(3), getLeaderboard(user, week).Own.Rank)
 }
 
 func TestBlockLeavesNoEntryAndNoGapInBothDirections(t *testing.T) {

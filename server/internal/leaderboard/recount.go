@@ -40,7 +40,10 @@ func RecountScores(ctx context.Context, tx *database.Tx) error {
 	if _, err := tx.Exec(ctx, `DELETE FROM popularity_scores`); err != nil {
 		return fmt.Errorf("delete the popularity scores: %w", err)
 	}
-	return changeScores(ctx, tx, 1, `SELECT * FROM popularity_credits`)
+	if err := changeScores(ctx, tx, 1, `SELECT * FROM popularity_credits`); err != nil {
+		return err
+	}
+	return mergeHistogram(ctx, tx)
 }
 
 // lockScores waits for the transactions that have changed a score and holds off the others, so that

@@ -23,11 +23,12 @@ func NewService(db *database.DB, timeZone *time.Location) *Service {
 	return &Service{db: db, timeZone: timeZone}
 }
 
-// RegisterJobs registers the return of users whose suspension ended, and the upkeep of the weeks.
+// RegisterJobs registers the return of users whose suspension ended, and the periodic maintenance.
 func (s *Service) RegisterJobs(runner *jobs.Runner) {
 	runner.HandleDue("leaderboard:endExclusion", `SELECT user_id FROM leaderboard_exclusions WHERE ends_at <= $1`, s.endExclusion)
 	runner.HandlePeriodic("leaderboard:applyTimeZone", time.Hour, s.applyTimeZone)
 	runner.HandlePeriodic("leaderboard:deletePastWeeks", time.Hour, s.deletePastWeeks)
+	runner.HandlePeriodic("leaderboard:mergeHistogram", time.Minute, func(ctx context.Context) error { return mergeHistogram(ctx, s.db) })
 }
 
 // GetLeaderboard returns the top entries and viewerID's own standing.

@@ -24,10 +24,9 @@ const selectedWeek = `(
 
 // GetStanding returns userID's score, and their rank among the users that viewerID can see.
 func GetStanding(ctx context.Context, db *database.DB, viewerID, userID uuid.UUID, period api.LeaderboardPeriod) (api.LeaderboardStanding, error) {
-	// Subtracting the hidden users lets the first count read nothing but the index.
 	standing, err := database.FindRow[api.LeaderboardStanding](ctx, db, `
 		SELECT score, upvote_count, like_count, friend_count,
-			1 + (SELECT count(*) FROM popularity_scores WHERE week = own.week AND score > own.score)
+			1 + (SELECT coalesce(sum(user_count), 0) FROM popularity_histogram WHERE week = own.week AND score > own.score)
 			- (
 				SELECT count(DISTINCT hidden_id) FROM blocked_pairs
 				WHERE viewer_id = $1 AND own.score < (
@@ -57,6 +56,19 @@ func listEntries(ctx context.Context, db *database.DB, viewerID uuid.UUID, perio
 		) AS top
 		ORDER BY score DESC, user_id DESC`,
 		viewerID, period, db.Now(), entryLimit)
+}
+
+// mergeHistogram replaces the rows of each score with their sum, which changes no rank.
+func mergeHistogram(ctx context.Context, q database.Querier) error {
+	_, err := q.Exec(ctx, `
+		WITH merged AS (
+			DELETE FROM popularity_histogram
+			WHERE (week, score) IN (SELECT week, score FROM popularity_histogram GROUP BY week, score HAVING count(*) > 1)
+			RETURNING *
+		)
+		INSERT INTO popularity_histogram
+		SELECT week, score, sum(user_count) FROM merged GROUP BY week, score HAVING sum(user_count) <> 0`)
+	return err
 }
 
 func getWeekEnd(ctx context.Context, db *database.DB) (time.Time, error) {
