@@ -34,3 +34,12 @@ test('no requests', async ({ createMember }) => {
   await expect(page.getByText('No requests waiting')).toBeVisible();
   await captureScreen(page, 'friends-requests-empty');
 });
+
+test('friends tab', async ({ openApp }) => {
+  const { page } = await openApp(await getDemoUser('maya_o'));
+  await openTab(page, 'Profile');
+  await openTab(page, 'Friends');
+  await expect(page.getByText('2 waiting for your answer')).toBeVisible();
+  await page.mouse.wheel(0, 400);
+  await captureScreen(page, 'friends-tab');
+});

@@ -21,14 +21,14 @@ type photoPost struct {
 type postComment struct{ author, text string }
 
 var photoPosts = []photoPost{
-	{"noor_h", 3 * day, []string{"sunset.jpg"}, "Midweek at Millbrook. Lost 1–0, would still do it again for this sky.", 7, []postComment{
+	{"noor_h", 6 * time.Hour, []string{"sunset.jpg"}, "Midweek at Millbrook. Lost 1–0, would still do it again for this sky.", 7, []postComment{
 		{"maya_o", "Frame it. The sky, not the result."},
 	}},
-	{"tom_v", 26 * time.Hour, []string{"tactics.jpg"}, "Drew this on the train home. If the full-back tucks in, the whole left side opens up. I am available, gaffer.", 5, []postComment{
+	{"tom_v", 100 * time.Minute, []string{"tactics.jpg"}, "Drew this on the train home. If the full-back tucks in, the whole left side opens up. I am available, gaffer.", 5, []postComment{
 		{"leo_b", "You had us in a 2-3-5 last week."},
 		{"tom_v", "And I stand by it."},
 	}},
-	{"maya_o", 5 * time.Hour, []string{"shirts.jpg", "corner.jpg"}, "Lucky shirt picked, usual spot by the corner flag. Nothing left to do but worry.", 9, []postComment{
+	{"maya_o", 35 * time.Minute, []string{"shirts.jpg", "corner.jpg"}, "Lucky shirt picked, usual spot by the corner flag. Nothing left to do but worry.", 9, []postComment{
 		{"ines_d", "The red one. It has never lost a derby."},
 		{"sam_r", "Save me a seat, I’m bringing the flask."},
 	}},

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
 import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 import { listFeed, listTimeline } from '../services/feedApi';
@@ -10,7 +9,7 @@ export function useFeed() {
 }
 
 export function useTimeline(userId: string, isEnabled: boolean) {
-  const queryKey = useMemo(() => feedKeys.timeline(userId), [userId]);
+  const queryKey = feedKeys.timeline(userId);
   useRefetchOnFocus(queryKey);
   return usePagedQuery({
     queryKey,
