@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { Schema } from '../../../shared/api/schema';
 import { confirmAction } from '../../../shared/components/sheet/confirmAction';
 import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
-import { purgeCache } from '../../../shared/offline/queryPersistence';
+import { applyBlockChange } from './applyBlockChange';
 import { blockUser } from './safetyApi';
 
 /** Asks, blocks and drops everything cached. Resolves with whether the user is now blocked. */
@@ -24,6 +24,6 @@ export async function confirmBlock(user: Schema<'UserSummary'>): Promise<boolean
     return false;
   }
   showToast(t('safety:block.done', { name }));
-  void purgeCache();
+  applyBlockChange({ isBlocked: true });
   return true;
 }

@@ -8,3 +8,11 @@ export function createReport(body: Schema<'CreateReportRequest'>) {
 export function blockUser(userId: string) {
   return api.put('/blocks/{userId}', { path: { userId } });
 }
+
+export function unblockUser(userId: string) {
+  return api.delete('/blocks/{userId}', { path: { userId } });
+}
+
+export function listBlockedUsers(cursor: string | undefined, signal: AbortSignal) {
+  return api.get('/blocks', { query: { cursor }, signal });
+}
