@@ -147,6 +147,7 @@ test('four in a row', async ({ players: [maya, leo] }) => {
   });
   await openLink(page, `/games/${gameId}`);
   await expect(page.getByText('Tap a column')).toBeVisible();
+  await expect(page.getByText(/^You ran out of time/)).toBeHidden();
   await captureScreen(page, 'games-four-in-a-row');
 
   await pressButton(page, 'How to play');

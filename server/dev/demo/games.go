@@ -66,7 +66,7 @@ func (c *community) playFourInARow(winnerName, loserName, columns string) {
 	loser.sendCommand("resign")
 }
 
-// playBackgammon plays one turn each, and then the loser resigns. The first options hit no checker,
+// playBackgammon plays one turn each, and then the loser resigns. An opening play hits no checker,
 // so the second player cannot be forced to pass.
 func (c *community) playBackgammon(winnerName, loserName string) {
 	winner, loser := c.startGame(api.GameTypeBackgammon, winnerName, loserName)

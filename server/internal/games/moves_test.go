@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"floodlight/dev/apiclient"
 	"floodlight/internal/api"
@@ -88,6 +89,17 @@ func TestGameIsHiddenFromOtherUsers(t *testing.T) {
 	for _, command := range []string{"accept", "decline", "cancel", "moves", "resign"} {
 		stranger.Post(first.getPath()+"/"+command, api.GameCommand{Version: 2}).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 	}
+}
+
+func TestProductionServerHasNoRouteThatArrangesAGame(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	first, _ := startGame(server, api.GameTypeBackgammon)
+
+	actual, err := first.API.Send(t.Context(), http.MethodPatch, "/dev"+first.getPath(), []byte(`{"board": {"dice": [6, 6]}}`))
+
+	require.NoError(t, err)
+	assert.Equal(t, http.StatusNotFound, actual.Status)
 }
 
 func TestBackgammonListsLegalPlaysToThePlayerOnRollOnly(t *testing.T) {

@@ -10,7 +10,7 @@ export const gamesStrings = {
   },
   taglines: {
     backgammon: 'Race your 15 checkers home',
-    penaltyShootout: 'Five kicks each. Read their mind',
+    penaltyShootout: 'Five kicks. Hold your nerve',
     fourInARow: 'Line up four before they do',
   },
   rules: {
@@ -52,7 +52,7 @@ export const gamesStrings = {
     emptyMessage: 'Add friends to challenge them, or try a quick match.',
     find: 'Find friends',
     challengeTitle: 'Challenge {{name}}',
-    pickGame: 'Pick a game. They have 5 minutes to accept.',
+    pickGame: 'They’ll have 5 minutes to accept.',
     challengeLabel: 'Challenge {{name}} to {{game}}',
   },
   challenge: {
@@ -121,7 +121,8 @@ export const gamesStrings = {
     rematchOffered: '{{name}} wants a rematch',
   },
   backgammon: {
-    pips: '{{count}} pips',
+    pips_one: '{{count}} pip',
+    pips_other: '{{count}} pips',
     sideStatus: '{{barCount}} on the bar · {{offCount}} off',
     yourMove: 'Your move: {{first}} and {{second}}',
     confirmPrompt: 'Confirm your move',

@@ -71,7 +71,8 @@ export function BackgammonGame({ game, board }: { game: Game; board: Schema<'Bac
         const geometry = createGeometry(size);
         const layerProps = { geometry, turn, opponentMoves };
         return (
-          <View style={{ width: geometry.width, height: geometry.height }}>
+          // The key makes a resize jump: only a move slides the checkers.
+          <View key={geometry.height} style={{ width: geometry.width, height: geometry.height }}>
             <BoardSurface geometry={geometry} turn={turn} />
             <Checkers geometry={geometry} side={position.opposing} isOwn={false} />
             <Checkers geometry={geometry} side={position.own} isOwn />

@@ -16,7 +16,7 @@ const stackIndexes = [...points, barIndex];
 const dashes = [3, 2.5];
 
 const ringStyles = {
-  movable: { stroke: colors.primaryStrong, strokeWidth: 2 },
+  movable: { stroke: colors.primaryStrong, strokeWidth: 2.8 },
   selected: {
     stroke: colors.primaryStrong,
     strokeWidth: 4,
@@ -82,8 +82,7 @@ export function BoardMarkers({ geometry, turn, opponentMoves }: BoardLayerProps)
       count > maxVisibleStackSize && (
         <SvgText
           key={index}
-          x={x}
-          y={y + 4}
+          transform={`translate(${x} ${y + 4})`}
           textAnchor="middle"
           fontFamily={fonts.headingExtraBold}
           fontSize={12}

@@ -28,8 +28,7 @@ function Tray({ geometry, isOwn, count, isDestination = false }: TrayProps) {
   return (
     <>
       <Rect
-        x={left}
-        y={isTop ? top : top + trayGap}
+        transform={`translate(${left} ${isTop ? top : top + trayGap})`}
         width={width}
         height={height}
         rx={7}
@@ -40,8 +39,7 @@ function Tray({ geometry, isOwn, count, isDestination = false }: TrayProps) {
       {Array.from({ length: count }, (_, index) => (
         <Rect
           key={index}
-          x={left + 2}
-          y={isTop ? top + 4 + index * spacing : top + areaHeight - 2.5 - (index + 1) * spacing}
+          transform={`translate(${left + 2} ${isTop ? top + 4 + index * spacing : top + areaHeight - 2.5 - (index + 1) * spacing})`}
           width={width - 4}
           height={spacing - 1.5}
           rx={2.5}
@@ -63,8 +61,7 @@ export function BoardSurface({ geometry, turn }: { geometry: Geometry; turn: Tur
       {[12, 6].map((leftmostPoint) => (
         <Rect
           key={leftmostPoint}
-          x={geometry.getArea(leftmostPoint).left}
-          y={frameWidth}
+          transform={`translate(${geometry.getArea(leftmostPoint).left} ${frameWidth})`}
           width={6 * columnWidth}
           height={height - 2 * frameWidth}
           rx={3}

@@ -6,7 +6,7 @@ export const maxVisibleStackSize = 5;
 const frameWidth = 6;
 const trayWidth = 20;
 const diceRowHeight = 40;
-const maxHeightToWidth = 1.36;
+const maxHeightToWidth = 1.45;
 const columnCount = 13;
 const barColumn = 6;
 

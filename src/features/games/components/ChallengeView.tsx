@@ -35,7 +35,7 @@ export function ChallengeView({ game }: { game: Game }) {
   return (
     <>
       <View className="flex-1 items-center justify-center gap-3 px-gutter">
-        <View className="mb-3 items-center justify-center gap-5">
+        <View className="mb-3 items-center justify-center gap-8">
           <Glow size={380} opacity={isOpen ? 1 : 0.5} />
           <GameArt type={game.type} size={120} />
           <View className="flex-row items-center gap-6">

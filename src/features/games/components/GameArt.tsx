@@ -18,10 +18,11 @@ function BackgammonArt() {
         d="M18 0h18l-9 32zM54 0h18l-9 32zM0 72h18L9 40zM36 72h18l-9-32z"
         fill={colors.boardPointDark}
       />
-      <PieceShape isOwn={false} x={45} y={10} radius={8} />
-      <PieceShape isOwn x={27} y={62} radius={8} />
-      <PieceShape isOwn x={27} y={46} radius={8} />
-      <G transform="translate(44 27) rotate(14) scale(0.56)">
+      <Rect width={72} height={72} rx={17} fill="none" stroke={colors.handle} strokeWidth={5} />
+      <PieceShape isOwn={false} x={45} y={12} radius={8} />
+      <PieceShape isOwn x={27} y={60} radius={8} />
+      <PieceShape isOwn x={27} y={44} radius={8} />
+      <G transform="translate(44 29) rotate(14) scale(0.56)">
         <DieShape value={5} color={colors.ownPiece} />
       </G>
     </>
@@ -32,8 +33,8 @@ function ShootoutArt() {
   return (
     <>
       <Rect width={72} height={72} fill={colors.primaryDeep} />
-      <Rect y={42} width={72} height={30} fill={colors.pitchDark} />
-      <Rect y={52} width={72} height={12} fill={colors.pitchLight} />
+      <Rect transform="translate(0 42)" width={72} height={30} fill={colors.pitchDark} />
+      <Rect transform="translate(0 52)" width={72} height={12} fill={colors.pitchLight} />
       <Path
         d="M19 15v27M27.5 15v27M36 15v27M44.5 15v27M53 15v27M10 22h52M10 29h52M10 36h52"
         stroke={colors.white}

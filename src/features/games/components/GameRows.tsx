@@ -12,7 +12,7 @@ import { openGame } from '../services/openGame';
 import { ChallengeButtons } from './ChallengeButtons';
 import { ChallengeExpiry } from './ChallengeExpiry';
 import { GameArt } from './GameArt';
-import { outcomeStyles } from './ResultPanel';
+import { outcomeStyles } from './outcomeStyles';
 import { TurnClock } from './TurnClock';
 
 interface GameSummaryProps {

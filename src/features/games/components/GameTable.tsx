@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useBottomInset } from '../../../shared/components/layout/bottomInset';
 import type { Game } from '../services/gameService';
@@ -15,7 +15,7 @@ interface GameTableProps {
   game: Game;
   viewer: PlayerDetails;
   opponent: PlayerDetails;
-  controls?: ReactNode;
+  controls?: ReactElement;
   /** Keeps the result back while the deciding move is animated. */
   isResultDeferred?: boolean;
   /** Draws the board within the space that is left. */
@@ -50,7 +50,10 @@ export function GameTable({
       ) : (
         <>
           <PlayerBar game={game} player={game.viewer} {...viewer} />
-          <View className="flex-row gap-2.5 px-gutter" style={{ paddingBottom }}>
+          <View
+            className={clsx('flex-row gap-2.5 px-gutter', controls && 'pt-1.5')}
+            style={{ paddingBottom }}
+          >
             {controls}
           </View>
         </>

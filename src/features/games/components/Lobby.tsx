@@ -33,7 +33,7 @@ function GameTypeCards({ queueEntry }: Pick<Schema<'GameLobby'>, 'queueEntry'>) 
               label={t('lobby.findOpponent')}
               accessibilityLabel={t('lobby.findOpponentLabel', { game })}
               isBusy={join.isPending && join.variables === type}
-              className="flex-1"
+              className="shrink grow"
               onPress={() => join.mutate(type)}
             />
             <Button
@@ -42,7 +42,7 @@ function GameTypeCards({ queueEntry }: Pick<Schema<'GameLobby'>, 'queueEntry'>) 
               icon="people"
               label={t('lobby.challenge')}
               accessibilityLabel={t('lobby.challengeLabel', { game })}
-              className="flex-1"
+              className="shrink grow"
               onPress={() => showSheet(<FriendPickerSheet type={type} />)}
             />
           </>

@@ -16,12 +16,15 @@ export function QueueStatus({ entry }: { entry: Schema<'GameQueueEntry'> }) {
 
   return (
     <View className="flex-1 flex-row items-center gap-3 rounded-row bg-backgroundInset/70 py-2.5 pl-3.5 pr-2.5">
-      <View aria-hidden>
+      <View aria-hidden className="items-center gap-1">
         <ActivityIndicator color={colors.primary} />
+        <Text variant="caption" color="primary" style={{ fontVariant: ['tabular-nums'] }}>
+          {formatCountdown(elapsedSeconds)}
+        </Text>
       </View>
       <View className="flex-1">
-        <Text variant="label" color="primary" style={{ fontVariant: ['tabular-nums'] }}>
-          {t('queue.title')} · {formatCountdown(elapsedSeconds)}
+        <Text variant="label" color="primary">
+          {t('queue.title')}
         </Text>
         <Text variant="meta">{t('queue.hint')}</Text>
       </View>

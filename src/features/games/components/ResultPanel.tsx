@@ -5,25 +5,17 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import type { Schema } from '../../../shared/api/schema';
 import { Button } from '../../../shared/components/Button';
 import { Glow } from '../../../shared/components/Glow';
-import type { IconName } from '../../../shared/components/Icon';
 import { IconTile } from '../../../shared/components/IconTile';
 import { useBottomInset } from '../../../shared/components/layout/bottomInset';
 import { Notice } from '../../../shared/components/Notice';
 import { Tag } from '../../../shared/components/Tag';
 import { Text } from '../../../shared/components/Text';
 import { getFirstName } from '../../../shared/format/users';
-import type { ColorName } from '../../../shared/theme/tokens';
 import { useChallenge } from '../hooks/useGameCommands';
 import { useLobby } from '../hooks/useGameQueries';
 import type { Game } from '../services/gameService';
 import { BackToGamesButton } from './BackToGamesButton';
-
-export const outcomeStyles: Record<Schema<'GameOutcome'>, { icon: IconName; color: ColorName }> = {
-  won: { icon: 'trophy', color: 'rewardAccent' },
-  lost: { icon: 'shield-half', color: 'accentCoral' },
-  drawn: { icon: 'reorder-two', color: 'primary' },
-  abandoned: { icon: 'flag', color: 'textTertiary' },
-};
+import { outcomeStyles } from './outcomeStyles';
 
 function ResultActions({ game }: { game: Game }) {
   const { t } = useTranslation('games');

@@ -22,7 +22,9 @@ export function FourInARowGame({ game, board }: { game: Game; board: Schema<'Fou
         badge: <Piece isOwn size={22} />,
       }}
       opponent={{
-        status: game.opponent.isToMove ? t('game.thinking') : undefined,
+        status: game.result
+          ? undefined
+          : t(game.opponent.isToMove ? 'game.thinking' : 'game.waiting'),
         badge: <Piece isOwn={false} size={22} />,
       }}
     >

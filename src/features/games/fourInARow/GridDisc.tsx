@@ -33,7 +33,7 @@ export function GridDisc({ geometry, disc, isNew, isLast, isDimmed }: GridDiscPr
   return (
     <Animated.View
       style={[
-        { position: 'absolute', left: x - radius, top: y - radius, opacity: isDimmed ? 0.45 : 1 },
+        { position: 'absolute', left: x - radius, top: y - radius, opacity: isDimmed ? 0.6 : 1 },
         dropStyle,
       ]}
     >

@@ -30,8 +30,7 @@ export function GridBack({ geometry }: { geometry: GridGeometry }) {
       {[0.5 * cellSize, width - 1.6 * cellSize].map((x) => (
         <Rect
           key={x}
-          x={x}
-          y={height - cellSize}
+          transform={`translate(${x} ${height - cellSize})`}
           width={1.1 * cellSize}
           height={cellSize - 4}
           rx={9}

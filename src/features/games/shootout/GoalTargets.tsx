@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { PressableScale } from '../../../shared/components/PressableScale';
 import { Text } from '../../../shared/components/Text';
-import { type Direction, directions, type SceneGeometry } from './sceneGeometry';
+import { type Direction, directions, labelRowHeight, type SceneGeometry } from './sceneGeometry';
 
 const icons: Record<Direction, IconName> = {
   left: 'arrow-back',
   centre: 'arrow-up',
   right: 'arrow-forward',
 };
-const labelRowHeight = 42;
 
 interface GoalTargetsProps {
   geometry: SceneGeometry;

@@ -1,5 +1,5 @@
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
-import { colors, fonts } from '../../../shared/theme/tokens';
+import { colors, fonts, gradients } from '../../../shared/theme/tokens';
 
 const poses = {
   ready: {
@@ -37,8 +37,7 @@ export function KeeperFigure({ size, isOwn, pose }: KeeperFigureProps) {
       <Path d="M39.5 60h21l4 16-11.5 2.5L50 70l-3 8.5L35.5 76z" fill={trim} />
       <Path d="M42 32h16q6 1 5.5 7L61 62H39l-2.5-23q-.5-6 5.5-7z" fill={shirt} />
       <SvgText
-        x={50}
-        y={53}
+        transform="translate(50 53)"
         textAnchor="middle"
         fontFamily={fonts.headingExtraBold}
         fontSize={16}
@@ -47,7 +46,7 @@ export function KeeperFigure({ size, isOwn, pose }: KeeperFigureProps) {
         1
       </SvgText>
       <Circle cx={50} cy={23} r={8.2} fill={colors.medalBronze} />
-      <Path d="M41.6 22.5a8.4 8.4 0 0 1 16.8 0q-8.4-5.5-16.8 0z" fill={colors.backgroundInset} />
+      <Path d="M41.6 22.5a8.4 8.4 0 0 1 16.8 0q-8.4-5.5-16.8 0z" fill={gradients.bronze[1]} />
       <Circle cx={50 - gloveX} cy={gloveY} r={6} fill={colors.rewardAccent} />
       <Circle cx={50 + gloveX} cy={gloveY} r={6} fill={colors.rewardAccent} />
     </Svg>

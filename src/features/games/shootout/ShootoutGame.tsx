@@ -77,7 +77,7 @@ export function ShootoutGame({ game, board }: { game: Game; board: Schema<'Shoot
                   choice={choice}
                   onChoose={(direction) => move.mutate({ direction })}
                 />
-                <View className="absolute bottom-3 max-w-[90%] self-center rounded-full bg-backgroundInset/85 px-5 py-2">
+                <View className="absolute bottom-2.5 max-w-[90%] self-center rounded-full bg-backgroundInset/85 px-5 py-1.5">
                   <Text variant="rowTitle" numberOfLines={1}>
                     {choice ? t('shootout.waitingPrompt', { name: opponentName }) : choicePrompt}
                   </Text>

@@ -47,7 +47,7 @@ function Crowd({ geometry: { width, goalLineY } }: PartProps) {
 function Floodlights({ geometry: { width, height, goalTop } }: PartProps) {
   const glowId = useId();
   const beamId = useId();
-  const y = Math.max(96, goalTop - 62);
+  const y = Math.max(84, goalTop - 62);
   return (
     <>
       <Defs>
@@ -93,7 +93,7 @@ function Pitch({ geometry }: PartProps) {
         </RadialGradient>
       </Defs>
       <Rect
-        y={top - hoardingHeight}
+        transform={`translate(0 ${top - hoardingHeight})`}
         width={width}
         height={hoardingHeight}
         fill={colors.primaryDeep}
@@ -105,11 +105,16 @@ function Pitch({ geometry }: PartProps) {
         strokeWidth={5}
         strokeDasharray={[34, 6, 10, 22]}
       />
-      <Rect y={top} width={width} height={height - top} fill={colors.pitchLight} />
+      <Rect
+        transform={`translate(0 ${top})`}
+        width={width}
+        height={height - top}
+        fill={colors.pitchLight}
+      />
       {[0, 2, 4, 6].map((index) => (
         <Rect
           key={index}
-          y={getStripeY(index)}
+          transform={`translate(0 ${getStripeY(index)})`}
           width={width}
           height={getStripeY(index + 1) - getStripeY(index)}
           fill={colors.pitchDark}
@@ -130,7 +135,12 @@ function Pitch({ geometry }: PartProps) {
         fill={colors.white}
         fillOpacity={0.8}
       />
-      <Rect y={top} width={width} height={height - top} fill={`url(#${shadeId})`} />
+      <Rect
+        transform={`translate(0 ${top})`}
+        width={width}
+        height={height - top}
+        fill={`url(#${shadeId})`}
+      />
     </>
   );
 }
@@ -153,8 +163,7 @@ function Goal({ geometry: { goalLeft, goalTop, goalWidth, goalHeight, goalLineY 
   return (
     <G fill="none" stroke={colors.white} strokeLinejoin="round">
       <Rect
-        x={goalLeft}
-        y={goalTop}
+        transform={`translate(${goalLeft} ${goalTop})`}
         width={goalWidth}
         height={goalHeight}
         stroke="none"
