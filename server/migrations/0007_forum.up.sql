@@ -54,6 +54,7 @@ CREATE TABLE replies (
   created_at timestamptz NOT NULL,
   UNIQUE (topic_id, sequence)
 );
+CREATE INDEX replies_author_index ON replies (author_id, topic_id);
 
 CREATE TABLE upvotes (
   post_id uuid NOT NULL,
