@@ -105,8 +105,8 @@ func TestOnlyMembersCanDownloadMessageImage(t *testing.T) {
 	require.True(t, image.IsPrivate)
 	for _, url := range []string{image.URL, image.ThumbnailURL} {
 		recipient.Get(url).RequireSuccess()
-		assert.Error(t, server.CreateUser().Get(url).CheckSuccess())
-		assert.Error(t, server.CreateAnonymousClient().Get(url).CheckSuccess())
+		require.Error(t, server.CreateUser().Get(url).CheckSuccess())
+		require.Error(t, server.CreateAnonymousClient().Get(url).CheckSuccess())
 	}
 }
 
