@@ -19,13 +19,13 @@ test('acceptance 7: a listener raises a hand, is promoted and is asked for the m
   await openTab(hostPage, 'Rooms');
   await getButton(hostPage, 'Create room').click();
   await hostPage.getByRole('textbox', { name: 'Title' }).fill(title);
-  await hostPage.getByRole('radio', { name: 'Match day' }).click();
+  await hostPage.getByRole('radio', { name: 'Away days' }).click();
   await getButton(hostPage, 'Go live').click();
   await expect(getButton(hostPage, 'Maya Okafor, Host, muted')).toBeVisible();
 
   const { page } = await createMember('Leo Brandt', speakerOptions);
   await openTab(page, 'Rooms');
-  await page.getByRole('radio', { name: 'Match day' }).click();
+  await page.getByRole('radio', { name: 'Away days' }).click();
   await getButton(page, `Join ${title}`).click();
   await getButton(page, 'Raise hand').click();
   await getButton(hostPage, /^1 hand raised/).click();

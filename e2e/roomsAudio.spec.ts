@@ -49,3 +49,14 @@ test('after a dropout a listener has their raised hand and the audio again', asy
   await expect(listener.page.getByText('You’re number 1')).toBeVisible();
   await expectSpeech(listener.page);
 });
+
+test('after 30 s without a connection a listener returns to the room list', async ({
+  liveRoom: { listener },
+}) => {
+  await listener.context.setOffline(true);
+
+  await expect(listener.page.getByText(/^Live rooms need a connection/)).toBeVisible({
+    timeout: 60_000,
+  });
+  await expect(listener.page.getByRole('tab', { name: 'Rooms', selected: true })).toBeVisible();
+});

@@ -66,7 +66,7 @@ function RoomList() {
           />
         }
       />
-      <FloatingButton label={t('list.create')} onPress={openForm} />
+      {rooms?.length !== 0 && <FloatingButton label={t('list.create')} onPress={openForm} />}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { closeMicrophone, closeMicrophoneAfterDropout, stopCapture } from './mic
 import { createPlayback } from './playback';
 import { subscribeToRoom } from './roomChannel';
 
-export const reconnectTimeoutMs = 30_000;
+const reconnectTimeoutMs = 30_000;
 
 /**
  * Connects the room's channel and audio, and restores both after a dropout. Calls `onLeave` when

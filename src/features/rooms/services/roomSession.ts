@@ -66,6 +66,7 @@ function startRoomSession({ room, blockedUserIds }: Schema<'RoomAdmission'>): vo
     connectToRoom(room.id, (reason) => handleForcedLeave(room.id, reason)),
     startAudioSession(room),
   ];
+  invalidateRooms();
 }
 
 async function confirmRoomSwitch(): Promise<boolean> {

@@ -7,7 +7,7 @@ export function HostRow({ room, trailing }: { room: Room; trailing?: ReactNode }
   const { t } = useTranslation('rooms');
   return (
     <UserRow
-      user={room.host}
+      user={{ ...room.host, rankTier: undefined }}
       subtitle={t('card.reminders', { count: room.reminderCount })}
       trailing={trailing}
     />

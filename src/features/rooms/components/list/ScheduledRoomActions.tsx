@@ -72,7 +72,7 @@ export function ScheduledRoomActions(props: ScheduledRoomActionsProps) {
     <Button
       size={size}
       variant={room.hasReminder ? 'secondary' : 'primary'}
-      icon={room.hasReminder ? 'checkmark' : 'notifications-outline'}
+      icon={room.hasReminder ? undefined : 'notifications-outline'}
       label={t(`reminder.${labelKey}`)}
       accessibilityLabel={t(`reminder.${labelKey}Label`, { title: room.title })}
       onPress={() => void toggleReminder(room)}
