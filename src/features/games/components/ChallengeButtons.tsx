@@ -11,7 +11,7 @@ interface ChallengeButtonsProps extends Pick<ButtonProps, 'size'> {
 /** Cancel for the challenger; Decline and Accept for the other player. */
 export function ChallengeButtons({ game, size }: ChallengeButtonsProps) {
   const { t } = useTranslation('games');
-  const command = useCommand(game);
+  const command = useCommand();
   const commands = game.isChallenger ? (['cancel'] as const) : (['decline', 'accept'] as const);
 
   return (
@@ -22,10 +22,10 @@ export function ChallengeButtons({ game, size }: ChallengeButtonsProps) {
           variant={name === 'accept' ? 'primary' : 'secondary'}
           size={size}
           label={t(`challenge.${name}`)}
-          isBusy={command.isPending && command.variables === name}
-          isDisabled={command.isPending && command.variables !== name}
+          isBusy={command.isPending && command.variables.name === name}
+          isDisabled={command.isPending && command.variables.name !== name}
           className="flex-1"
-          onPress={() => command.mutate(name)}
+          onPress={() => command.mutate({ game, name })}
         />
       ))}
     </View>

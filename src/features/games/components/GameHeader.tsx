@@ -27,7 +27,7 @@ function RulesSheet({ game }: { game: Game }) {
 function ResignButton({ game }: { game: Game }) {
   const { t } = useTranslation('games');
   const isOnline = useIsOnline();
-  const command = useCommand(game);
+  const command = useCommand();
 
   async function confirmResignation() {
     const values = { name: getFirstName(game.opponent.user), points: game.rules.winPoints };
@@ -39,7 +39,7 @@ function ResignButton({ game }: { game: Game }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      command.mutate('resign');
+      command.mutate({ game, name: 'resign' });
     }
   }
 

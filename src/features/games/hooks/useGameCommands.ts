@@ -30,12 +30,13 @@ export function useMove(game: Game) {
   });
 }
 
-export function useCommand(game: Game) {
+/** `game` is the state that the user decided on, which a confirmation sheet can outlast. */
+export function useCommand() {
   return useMutation({
-    mutationFn: (command: GameCommand) => sendCommand(game, command),
-    onSuccess(changed, command) {
+    mutationFn: ({ game, name }: { game: Game; name: GameCommand }) => sendCommand(game, name),
+    onSuccess(changed, { name }) {
       storeGame(changed);
-      if (command === 'accept') {
+      if (name === 'accept') {
         openGame(changed.id);
       }
     },
