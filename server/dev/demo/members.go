@@ -54,4 +54,3 @@ func seedMembers(c *community) {
 		return users.SetRole(c.ctx, tx, c.members["ines_d"].ID, api.UserRoleModerator)
 	})
 }
-

@@ -23,8 +23,10 @@ const (
 	// taskTimeout also bounds how long a task that died with its instance blocks a new one.
 	taskTimeout     = 20 * time.Second
 	shutdownTimeout = 3 * time.Second
-	workerCount     = 8
-	maxTasksPerPoll = 1000
+	// maxTaskCheckInterval also bounds the shutdown, which waits for an idle worker's sleep.
+	maxTaskCheckInterval = 250 * time.Millisecond
+	workerCount          = 8
+	maxTasksPerPoll      = 1000
 )
 
 // job lists the entities whose task is due.
@@ -92,7 +94,7 @@ func (r *Runner) Run(ctx context.Context) error {
 	worker := asynq.NewServerFromRedisClient(r.redis, asynq.Config{
 		Concurrency:       workerCount,
 		Queues:            map[string]int{r.queue: 1},
-		TaskCheckInterval: r.pollInterval / 4,
+		TaskCheckInterval: min(r.pollInterval/4, maxTaskCheckInterval),
 		ShutdownTimeout:   shutdownTimeout,
 		// The poller reports an unreachable Redis once; asynq would repeat it every few seconds.
 		LogLevel: asynq.FatalLevel,
