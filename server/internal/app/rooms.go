@@ -17,7 +17,7 @@ func (a *App) buildRooms() (*roomsHandler, error) {
 		Clock:    a.dependencies.Clock,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("start the audio relay on AUDIO_UDP_PORT and AUDIO_TCP_PORT: %w", err)
+		return nil, fmt.Errorf("start the audio relay with AUDIO_PUBLIC_ADDRESS, AUDIO_UDP_PORT and AUDIO_TCP_PORT: %w", err)
 	}
 	a.addBackgroundTask(rooms.NewLive(a.DB, a.bus, a.hub, relay).Run)
 

@@ -4,7 +4,10 @@ import (
 	"encoding/json"
 	"errors"
 	"slices"
+	"sync"
+	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -108,10 +111,36 @@ func (a *attendee) getParticipant(user *attendee) api.RoomParticipant {
 	return api.RoomParticipant{}
 }
 
-// createSignaller returns an error whose text is the code of a room.offerFailed message.
+// repeatInBackground calls send now and at each interval, since Redis may drop a message.
+func repeatInBackground(interval time.Duration, send func()) (stop func()) {
+	send()
+	done := make(chan struct{})
+	var sender sync.WaitGroup
+	sender.Go(func() {
+		for {
+			select {
+			case <-done:
+				return
+			case <-time.After(interval):
+				send()
+			}
+		}
+	})
+	return func() {
+		close(done)
+		sender.Wait()
+	}
+}
+
+// createSignaller repeats an unanswered offer, as the app does. A room.offerFailed message becomes
+// an error whose text is its code.
 func (a *attendee) createSignaller(direction api.AudioDirection) sfutest.Signaller {
 	return func(sdp string) (string, error) {
-		offerID := a.sendOffer(direction, sdp)
+		var offerID atomic.Value
+		defer repeatInBackground(testserver.Timeout/3, func() {
+			offerID.Store(uuid.New())
+			a.sendOffer(offerID.Load().(uuid.UUID), direction, sdp)
+		})()
 		for {
 			_, encoded := a.socket.ReadFrame()
 			var reply struct {
@@ -121,7 +150,7 @@ func (a *attendee) createSignaller(direction api.AudioDirection) sfutest.Signall
 			}
 			require.NoError(a.t, json.Unmarshal(encoded, &reply))
 			switch {
-			case reply.OfferID != offerID:
+			case reply.OfferID != offerID.Load():
 			case reply.Error != nil:
 				return "", errors.New(string(reply.Error.Code))
 			default:
@@ -131,12 +160,10 @@ func (a *attendee) createSignaller(direction api.AudioDirection) sfutest.Signall
 	}
 }
 
-func (a *attendee) sendOffer(direction api.AudioDirection, sdp string) uuid.UUID {
-	offerID := uuid.New()
+func (a *attendee) sendOffer(offerID uuid.UUID, direction api.AudioDirection, sdp string) {
 	a.socket.Send(api.RoomOfferMessage{
 		Type: api.RoomOfferMessageTypeRoomOffer, RoomID: a.roomID, OfferID: offerID, Direction: direction, Sdp: sdp,
 	})
-	return offerID
 }
 
 func (a *attendee) startListening() *sfutest.Recorder {

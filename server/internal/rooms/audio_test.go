@@ -83,7 +83,7 @@ func TestOffersAreRateLimited(t *testing.T) {
 	host := startFixture(t).host
 
 	for range 50 {
-		host.sendOffer(api.AudioDirectionReceive, "not SDP")
+		host.sendOffer(uuid.New(), api.AudioDirectionReceive, "not SDP")
 	}
 
 	var codes []api.ErrorCode

@@ -17,8 +17,8 @@ func (s *Service) RegisterJobs(runner *jobs.Runner) {
 	runner.HandleDue("rooms:deadlines", `
 		SELECT id FROM rooms WHERE state = 'live' AND ends_at <= $1
 		UNION SELECT id FROM rooms WHERE purge_at <= $1
-		UNION SELECT room_id FROM room_participants WHERE is_present AND speaking_until <= $1
-		UNION SELECT room_id FROM room_participants WHERE `+presenceExpiredCondition, s.applyDeadlines)
+		UNION SELECT room_id FROM room_participants WHERE is_present AND (speaking_until <= $1 OR presence_expires_at < now())`,
+		s.applyDeadlines)
 }
 
 func (s *Service) applyDeadlines(ctx context.Context, roomID uuid.UUID) error {
@@ -35,7 +35,7 @@ func (s *Service) applyDeadlines(ctx context.Context, roomID uuid.UUID) error {
 		if err := room.endOverdueCallIn(ctx); err != nil {
 			return err
 		}
-		return room.editParticipants(ctx, presenceExpiredCondition, func(expired *participant) {
+		return room.editParticipants(ctx, `is_present AND presence_expires_at < now()`, func(expired *participant) {
 			expired.leaveRoom(api.RoomLeaveReasonTimedOut)
 		})
 	})

@@ -2,6 +2,7 @@ package rooms_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -53,8 +54,9 @@ func TestChangesChatReactionsAndActiveSpeakersCrossInstances(t *testing.T) {
 	remote.applyChangesUntil(func() bool { return remote.getParticipant(waiting).HandRaised })
 	room.host.sendChat("Welcome").RequireSuccess()
 	assert.Equal(t, "Welcome", remote.readChatUpdate().Messages[0].Text)
-	room.host.sendReaction(api.RoomReactionKindApplause)
-	assert.Len(t, remote.readReactionsUntil(room.host), 1)
+	stopReacting := repeatInBackground(time.Second, func() { room.host.sendReaction(api.RoomReactionKindApplause) })
+	assert.Equal(t, api.RoomReactionKindApplause, remote.readReactionsUntil(room.host)[0].Kind)
+	stopReacting()
 	room.host.startSpeaking().StartTalking(t, "speech")
 	active := testserver.ReadMessage[api.RoomActiveSpeakersMessage](remote.socket, api.RoomActiveSpeakersMessageTypeRoomActiveSpeakers)
 	assert.Equal(t, []uuid.UUID{room.host.ID}, active.UserIds)

@@ -14,10 +14,6 @@ import (
 const participantColumns = `user_id, session_id, role, invited_role, speaker_slot, speaking_until, has_spoken,
 	muted_by_host, is_microphone_on, hand_order, hand_subject, leave_reason, removed, arrival_order`
 
-// presenceExpiredCondition selects participants whose socket has been away too long, or who signed out.
-const presenceExpiredCondition = `is_present
-	AND (presence_expires_at < now() OR NOT EXISTS (SELECT FROM sessions WHERE sessions.id = session_id))`
-
 func findParticipant(ctx context.Context, q database.Querier, roomID, userID uuid.UUID) (*participant, error) {
 	return database.FindRow[participant](ctx, q,
 		`SELECT `+participantColumns+` FROM room_participants WHERE room_id = $1 AND user_id = $2`, roomID, userID)

@@ -49,11 +49,18 @@ type Relay struct {
 
 // NewRelay binds both ports.
 func NewRelay(config Config) (*Relay, error) {
+	config.PublicIP = config.PublicIP.Unmap()
+	if !config.PublicIP.IsGlobalUnicast() && !config.PublicIP.IsLoopback() {
+		return nil, fmt.Errorf("public address %s is not a unicast address that clients can send to", config.PublicIP)
+	}
+	return bindRelay(config, getBindIP(config.PublicIP))
+}
+
+func bindRelay(config Config, bindIP netip.Addr) (*Relay, error) {
 	certificate, err := createCertificate()
 	if err != nil {
 		return nil, fmt.Errorf("create DTLS certificate: %w", err)
 	}
-	bindIP := getBindIP(config.PublicIP)
 	socket, err := listenUDP(netip.AddrPortFrom(bindIP, config.UDPPort), config.PublicIP)
 	if err != nil {
 		return nil, err

@@ -31,6 +31,30 @@ func TestAnswerIsICELiteWithOneUDPAndOneTCPAddress(t *testing.T) {
 	assert.Contains(t, answer, "a=setup:passive")
 }
 
+func TestRelayBehindNATAdvertisesOnlyItsPublicAddress(t *testing.T) {
+	const publicIP = "203.0.113.7"
+	room := startRoomWithPublicIP(t, netip.MustParseAddr(publicIP))
+	// The client sends to loopback, which stands for the translation that a NAT does.
+	translateAddress := func(signal sfutest.Signaller) sfutest.Signaller {
+		return func(offer string) (string, error) {
+			answer, err := signal(offer)
+			assert.NotContains(t, answer, loopback.String())
+			return strings.ReplaceAll(answer, publicIP, loopback.String()), err
+		}
+	}
+
+	udpRecorder := sfutest.StartRecorder(t, translateAddress(room.signalListener(bob)), sfutest.Transport{})
+	tcpRecorder := sfutest.StartRecorder(t, translateAddress(room.signalListener(carol)), sfutest.Transport{UseTCP: true})
+
+	sfutest.StartPublisher(t, translateAddress(room.signalPublisher(alice))).SendUntilReceived(t, "speech", udpRecorder, tcpRecorder)
+}
+
+func TestNewRelayRefusesUnspecifiedPublicAddress(t *testing.T) {
+	_, err := NewRelay(Config{PublicIP: netip.IPv4Unspecified()})
+
+	assert.ErrorContains(t, err, "public address 0.0.0.0")
+}
+
 func TestInvalidOfferIsRefusedAndLeavesNoConnection(t *testing.T) {
 	edits := map[string]func(offer string) string{
 		"not SDP":         func(string) string { return "hello" },
@@ -91,7 +115,6 @@ func TestClosedRoomLeavesNoGoroutineOrConnection(t *testing.T) {
 }
 
 func TestNewRelayNamesThePortThatIsInUse(t *testing.T) {
-	loopback := netip.MustParseAddr("127.0.0.1")
 	socket, err := listenUDP(netip.AddrPortFrom(loopback, 0), loopback)
 	require.NoError(t, err)
 	defer socket.Close()

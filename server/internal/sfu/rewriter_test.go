@@ -1,6 +1,7 @@
 package sfu
 
 import (
+	"slices"
 	"testing"
 	"time"
 
@@ -103,7 +104,7 @@ func FuzzRTPHandling(f *testing.F) {
 		seed = append(append(seed, 4, byte(len(packet))), packet...)
 	}
 	f.Add(seed)
-	f.Add(append(append(seed[:len(seed):len(seed)], 200, 0), seed...))
+	f.Add(slices.Concat(seed, []byte{200, 0}, seed))
 
 	f.Fuzz(func(t *testing.T, records []byte) {
 		parser, subject, now := packetParser{audioLevelID: 1}, rewriter{}, startTime

@@ -23,7 +23,10 @@ const (
 	pollInterval = 10 * time.Millisecond
 )
 
-var alice, bob, carol = uuid.New(), uuid.New(), uuid.New()
+var (
+	alice, bob, carol = uuid.New(), uuid.New(), uuid.New()
+	loopback          = netip.MustParseAddr("127.0.0.1")
+)
 
 // testRoom starts with Alice in slot 0, Bob in slot 1, and Carol as a listener.
 type testRoom struct {
@@ -37,8 +40,12 @@ func createPermits() map[uuid.UUID]Permit {
 }
 
 func startRoom(t *testing.T) *testRoom {
+	return startRoomWithPublicIP(t, loopback)
+}
+
+func startRoomWithPublicIP(t *testing.T, publicIP netip.Addr) *testRoom {
 	clock := clockwork.NewFakeClock()
-	relay, err := NewRelay(Config{PublicIP: netip.MustParseAddr("127.0.0.1"), Clock: clock})
+	relay, err := bindRelay(Config{PublicIP: publicIP, Clock: clock}, loopback)
 	require.NoError(t, err)
 	room := relay.NewRoom()
 	room.SetPermits(createPermits())

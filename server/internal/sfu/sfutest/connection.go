@@ -116,10 +116,10 @@ func (c *Connection) connect(signal Signaller) error {
 	}
 }
 
-// IsClosed reports whether either side has closed the connection.
+// IsClosed reports whether the established connection has ended. The relay sends no DTLS alert if it
+// closes while finishing its side of the handshake, so unanswered ICE checks count too.
 func (c *Connection) IsClosed() bool {
-	state := c.peerConnection.ConnectionState()
-	return state == webrtc.PeerConnectionStateClosed || state == webrtc.PeerConnectionStateFailed
+	return c.peerConnection.ConnectionState() != webrtc.PeerConnectionStateConnected
 }
 
 // Close ends the connection and waits for its goroutines.
