@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, openLink, openTab, test } from './support/fixtures';
 import { createReply, createTopic, findTopicRoute, openCategory } from './support/forum';
 import { restartOffline } from './support/restartOffline';
+import { pickPhotos } from './support/social';
 import { type ApiUser, createUser } from './support/users';
 
 const getButton = (page: Page, name: string | RegExp) =>
@@ -95,6 +96,25 @@ test('acceptance 5: quoting a reply shows the new reply with the quoted block', 
   await expect(
     newReply.getByRole('button', { name: 'Quote of Sam Reyes: You cannot drop the captain.' }),
   ).toBeVisible();
+});
+
+test('a topic is posted with a photo, and edited to add another', async ({ member: { page } }) => {
+  await openCategory(page, 'Kits and history');
+  await getButton(page, 'New topic').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('My shirt collection');
+  await pickPhotos(page, 'Add photos', ['shirts.jpg']);
+  await expect(getButton(page, 'Remove photo 1')).toBeVisible();
+  await getButton(page, 'Post topic').click();
+  await getButton(page, /My shirt collection.*posted/).click();
+
+  await getButton(page, 'Topic options').click();
+  await getButton(page, 'Edit topic').click();
+  await pickPhotos(page, 'Add photos', ['tactics.jpg']);
+  await expect(getButton(page, 'Remove photo 2')).toBeVisible();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText(/· edited$/)).toBeVisible();
+  await expect(getButton(page, /photo 2 of 2/i)).toBeVisible();
 });
 
 test('a notification opens the topic at its reply, and Back returns', async ({ member }) => {

@@ -84,7 +84,7 @@ func TestEditedReplyChangesItsNotification(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	author, replier := server.CreateUser(), server.CreateUser()
-	reply := createReply(replier, createTopic(author), "Teh kid")
+	reply := createReply(replier, createTopic(author), "The captain")
 
 	replier.Put(getReplyPath(reply), api.UpdateReplyRequest{Body: "The kid"}).RequireSuccess()
 

@@ -15,23 +15,9 @@ interface ActivityCurveProps {
   markedPoints: Point[];
 }
 
-/** Joins the points with curves that are level at each point, so none overshoots its value. */
-function buildLinePath(points: Point[]): string {
-  return points
-    .map(({ x, y }, index) => {
-      const previous = points[index - 1];
-      if (!previous) {
-        return `M${x},${y}`;
-      }
-      const middleX = (previous.x + x) / 2;
-      return `C${middleX},${previous.y} ${middleX},${y} ${x},${y}`;
-    })
-    .join('');
-}
-
 export function ActivityCurve({ width, height, points, markedPoints }: ActivityCurveProps) {
   const gradientId = useId();
-  const linePath = buildLinePath(points);
+  const linePath = `M${points.map(({ x, y }) => `${x},${y}`).join('L')}`;
 
   return (
     <Svg width={width} height={height}>
