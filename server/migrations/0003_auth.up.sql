@@ -7,6 +7,7 @@ CREATE INDEX sessions_user_index ON sessions (user_id);
 
 CREATE TABLE sms_codes (
   id uuid PRIMARY KEY,
+  position bigint GENERATED ALWAYS AS IDENTITY,
   phone_hash bytea NOT NULL,
   code_hash bytea NOT NULL,
   request_id uuid,

@@ -111,7 +111,11 @@ func getResendTime(codes []smsCode) time.Time {
 	if len(codes) == 0 {
 		return time.Time{}
 	}
-	afterDelay := codes[0].CreatedAt.Add(resendDelay)
+	afterDelay := codes[0].CreatedAt
+	// A used code cannot be entered again, so the next request needs a new one at once.
+	if !codes[0].IsUsed {
+		afterDelay = afterDelay.Add(resendDelay)
+	}
 	if len(codes) < maxCodesPerWindow {
 		return afterDelay
 	}

@@ -40,6 +40,13 @@ func TestRequestCodeAllowsFiveCodesInAnyHour(t *testing.T) {
 	f.requestCode().RequireSuccess()
 }
 
+func TestRequestCodeHasNoDelayAfterAUsedCode(t *testing.T) {
+	f := startFixture(t)
+	f.signIn()
+
+	f.deleteAccount().RequireSuccess()
+}
+
 func TestRequestCodeLimitSurvivesRestart(t *testing.T) {
 	f := startFixture(t)
 	f.requestCode().RequireSuccess()

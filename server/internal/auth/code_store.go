@@ -33,7 +33,7 @@ func lockRecentCodes(ctx context.Context, tx *database.Tx, phoneHash []byte) ([]
 	}
 	return database.QueryRows[smsCode](ctx, tx, `
 		SELECT id, code_hash, request_id, is_used, created_at FROM sms_codes
-		WHERE phone_hash = $1 AND created_at > $2 ORDER BY created_at DESC`,
+		WHERE phone_hash = $1 AND created_at > $2 ORDER BY position DESC`,
 		phoneHash, tx.Now.Add(-codeLimitWindow))
 }
 

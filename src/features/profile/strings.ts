@@ -10,7 +10,6 @@ export const profileStrings = {
     share: 'Share profile',
     report: 'Report',
     block: 'Block',
-    moderation: 'Moderation queue',
     deleteAccount: 'Delete account',
   },
   stats: {

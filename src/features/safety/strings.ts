@@ -48,8 +48,7 @@ export const safetyStrings = {
     introduction:
       'You and these members can’t see or contact each other. They haven’t been told that you blocked them.',
     emptyTitle: 'Nobody is blocked',
-    emptyMessage:
-      'If someone is spoiling it for you, block them from their profile. They won’t be told.',
+    emptyMessage: 'If someone is spoiling it for you, block them from their profile.',
   },
   deletion: {
     title: 'Delete account',
@@ -57,12 +56,12 @@ export const safetyStrings = {
     introduction: 'Deleting signs you out on every device. It can’t be undone.',
     sections: { deleted: 'Deleted straight away', kept: 'What stays' },
     items: {
-      profile: 'Your name, photo and profile, with your rank and trophies',
+      profile: 'Your profile, with your name, photo, mood and about',
       messages: 'The messages you sent, and your albums',
       activity: 'Your friendships, visits and reminders. Rooms you host end.',
       posts: 'Your topics, replies, photo posts and comments, shown as “Deleted user”',
       reports: 'A copy of anything of yours that was reported, until a moderator decides',
-      phone: 'Your number can’t sign up for 30 days, or until any suspension ends',
+      phone: 'Your number can’t sign up for 30 days, or longer while it is suspended',
     },
     codeHint: 'We’ll text {{phone}} to check that it’s you.',
     requestCode: 'Send me a code',

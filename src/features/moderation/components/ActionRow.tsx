@@ -25,24 +25,27 @@ interface ActionRowProps {
 
 export function ActionRow({ action, isUserHidden = false }: ActionRowProps) {
   const { t } = useTranslation(['moderation', 'safety']);
+  const outcome = describeOutcome(action);
   const facts = [
     action.reason && t(`safety:reasons.${action.reason}`),
     t('auditLog.byModerator', { name: getDisplayName(action.moderator) }),
-    formatRelativeTime(action.createdAt),
   ];
 
   return (
     <View accessible className="flex-row items-center gap-3">
       <IconTile {...tiles[action.type]} size={40} />
       <View className="flex-1 gap-0.5">
+        <View className="flex-row items-baseline gap-2">
+          <Text variant="bodyStrong" numberOfLines={isUserHidden ? 2 : 1} className="flex-1">
+            {isUserHidden ? outcome : getDisplayName(action.user)}
+          </Text>
+          <Text variant="meta">{formatRelativeTime(action.createdAt)}</Text>
+        </View>
         {!isUserHidden && (
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {getDisplayName(action.user)}
+          <Text variant="bodySmall" color="textSecondary">
+            {outcome}
           </Text>
         )}
-        <Text variant="bodySmall" color={isUserHidden ? 'textPrimary' : 'textSecondary'}>
-          {describeOutcome(action)}
-        </Text>
         <Text variant="meta">{facts.filter(Boolean).join(' · ')}</Text>
       </View>
     </View>

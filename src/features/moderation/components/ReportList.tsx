@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '../../../shared/api/schema';
@@ -16,9 +17,12 @@ export function ReportList({ detail: { entry, reports } }: { detail: Schema<'Rep
 
   return (
     <Section title={t('detail.reports')}>
-      <Card className="gap-4">
+      <Card className="gap-3">
         {reports.map((report, index) => (
-          <View key={report.id} className="gap-2">
+          <View
+            key={report.id}
+            className={clsx('gap-2', index > 0 && 'border-t border-controlBackground pt-3')}
+          >
             <View className="flex-row items-center justify-between gap-2">
               <ReasonTags reasons={[report.reason]} />
               <Text variant="meta">{formatRelativeTime(report.createdAt)}</Text>

@@ -21,7 +21,8 @@ export function SuspensionSheet({ entry, isRemovable, onConfirm }: SuspensionShe
   const { t } = useTranslation(['moderation', 'common']);
   const closeSheet = useCloseSheet();
   const [suspensionLength, setSuspensionLength] = useState<Schema<'SuspensionLength'>>('sevenDays');
-  const [removeContent, setRemoveContent] = useState(isRemovable);
+  // A user is often reported for behavior that is not on their profile.
+  const [removeContent, setRemoveContent] = useState(isRemovable && entry.targetType !== 'user');
 
   return (
     <Sheet

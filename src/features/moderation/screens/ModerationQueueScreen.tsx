@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../../shared/api/apiError';
 import type { Schema } from '../../../shared/api/schema';
 import { ChipRow } from '../../../shared/components/ChipRow';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -23,6 +24,14 @@ export function ModerationQueueScreen({ navigation }: ScreenProps<'ModerationQue
   const [reason, setReason] = useState<Schema<'ReportReason'>>();
   const queue = useModerationQueue(reason);
   const count = useOpenReportCount();
+
+  if (hasErrorCode(queue.error, 'forbidden')) {
+    return (
+      <Screen header={<DetailHeader />}>
+        <RestrictedState />
+      </Screen>
+    );
+  }
 
   const header = (
     <DetailHeader
@@ -92,7 +101,6 @@ export function ModerationQueueScreen({ navigation }: ScreenProps<'ModerationQue
         onRefresh={refreshModerationLists}
         skeleton={<QueueSkeleton />}
         empty={emptyState}
-        unavailable={<RestrictedState />}
       />
     </Screen>
   );

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '../../../shared/api/schema';
-import { Card } from '../../../shared/components/Card';
-import { SettingsRow } from '../../../shared/components/SettingsRow';
 import { Text } from '../../../shared/components/Text';
 import { Avatar } from '../../../shared/components/users/Avatar';
+import { ModerationQueueLink } from '../../moderation/components/ModerationQueueLink';
 import { RankCard } from '../../ranks/components/RankCard';
 import { ContactButtons } from './ContactButtons';
 import { ProfileStats } from './ProfileStats';
@@ -18,7 +16,6 @@ interface ProfileSummaryProps {
 
 /** Everything above the tabs. */
 export function ProfileSummary({ profile, isOwn, onShowFriends }: ProfileSummaryProps) {
-  const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const { user, mood } = profile;
 
@@ -47,15 +44,7 @@ export function ProfileSummary({ profile, isOwn, onShowFriends }: ProfileSummary
         onPress={() => navigation.navigate('Ranks')}
       />
       <ProfileStats profile={profile} onShowFriends={onShowFriends} />
-      {isOwn && profile.role === 'moderator' && (
-        <Card isPadded={false}>
-          <SettingsRow
-            icon="shield-checkmark"
-            title={t('actions.moderation')}
-            onPress={() => navigation.navigate('ModerationQueue')}
-          />
-        </Card>
-      )}
+      {isOwn && profile.role === 'moderator' && <ModerationQueueLink />}
     </View>
   );
 }
