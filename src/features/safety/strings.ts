@@ -19,9 +19,9 @@ export const safetyStrings = {
       albumPhoto: 'Report this photo',
       roomChatMessage: 'Report this message',
     },
-    anonymous: 'Nobody will see who reported it.',
+    anonymous: 'They won’t be told who reported it.',
     privateMessage:
-      'Nobody will see who reported it. Moderators will see this message and the three before it.',
+      'They won’t be told who reported it. Moderators will see this message and the three before it.',
     reasonLabel: 'Reason',
     noteLabel: 'Note',
     notePlaceholder: 'Add a note (optional)',
