@@ -23,7 +23,8 @@ export function connectToRoom(roomId: string, onLeave: (reason: LeaveReason) => 
     if (isConnected) {
       clearTimeout(timeout);
       useRoomStore.setState({ connection: 'connected' });
-    } else if (useRoomStore.getState().connection === 'connected') {
+    } else if (useRoomStore.getState().connection !== 'reconnecting') {
+      clearTimeout(timeout);
       timeout = startTimeout();
       useRoomStore.setState({ connection: 'reconnecting', activeSpeakerIds: [] });
       closeMicrophoneAfterDropout(roomId);

@@ -102,6 +102,14 @@ describe('a dropout', () => {
     expect(audio.listenConnections).toMatchObject([{ isClosed: true }, { isClosed: false }]);
   });
 
+  it('is reported before the first audio connection too', async () => {
+    const { room, setOnline } = await createRoomEnvironment();
+    await startServices();
+    await joinRoom(room.id);
+    await setOnline(false);
+    expect(useRoomStore.getState().connection).toBe('reconnecting');
+  });
+
   it('is not reported for a short packet loss', async () => {
     const { audio } = await enterRoom();
     audio.listenConnections[0].emitState('disconnected');

@@ -5,6 +5,7 @@ import { Text } from '../../../../shared/components/Text';
 import { formatCountdown } from '../../../../shared/format/time';
 import { useNow } from '../../../../shared/hooks/useNow';
 import { toDeviceTime } from '../../../../shared/realtime/serverClock';
+import { useRoomStore } from '../../store/roomStore';
 import type { Room } from '../../types';
 import { StartTimeTag } from '../list/StartTimeTag';
 
@@ -18,6 +19,9 @@ function DurationTag({ startedAt }: { startedAt: string }) {
 
 export function RoomTitle({ room }: { room: Room }) {
   const { t } = useTranslation('rooms');
+  const isConnecting = useRoomStore(
+    (state) => state.room?.id === room.id && state.connection === 'connecting',
+  );
   return (
     <View className="gap-2.5">
       <View className="flex-row flex-wrap items-center gap-2">
@@ -27,7 +31,7 @@ export function RoomTitle({ room }: { room: Room }) {
           <StartTimeTag scheduledAt={room.scheduledAt} />
         )}
         <Tag label={room.categoryName} />
-        <Text variant="meta">{t('neverRecorded')}</Text>
+        <Text variant="meta">{t(isConnecting ? 'status.connecting' : 'neverRecorded')}</Text>
       </View>
       <Text
         role="heading"
