@@ -19,7 +19,7 @@ const theme = {
   colors: { ...DarkTheme.colors, background: colors.background, primary: colors.primary },
 };
 
-function renderScreens(access: RouteAccess) {
+function createScreenElements(access: RouteAccess) {
   return routes
     .filter((route) => (route.access ?? 'signedIn') === access)
     .map(({ name, component, options, hidesMinimizedRoom }) => (
@@ -77,8 +77,8 @@ export function RootNavigator() {
         importantForAccessibility={hasOpenSheet ? 'no-hide-descendants' : 'auto'}
       >
         <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {renderScreens(access)}
-          <Stack.Group navigationKey={access}>{renderScreens('always')}</Stack.Group>
+          {createScreenElements(access)}
+          <Stack.Group navigationKey={access}>{createScreenElements('always')}</Stack.Group>
         </Stack.Navigator>
       </View>
       <SheetHost />

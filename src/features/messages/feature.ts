@@ -3,7 +3,11 @@ import { onServerMessage, onUserEvent } from '../../shared/realtime/listeners';
 import { onSessionEnd } from '../../shared/session/session';
 import { ConversationScreen } from './screens/ConversationScreen';
 import { NewMessageScreen } from './screens/NewMessageScreen';
-import { applyConversationEvent, applyMessageEvent } from './services/messageCache';
+import {
+  applyConversationEvent,
+  applyMessageEvent,
+  removeOutdatedMessages,
+} from './services/messageCache';
 import { sendMessageWrite } from './services/sendMessageWrite';
 import { clearTypingPeers, markPeerTyping, markSenderIdle } from './store/typingStore';
 
@@ -22,6 +26,7 @@ export const messagesFeature: Feature<MessagesParamList> = {
     onUserEvent('message.changed', applyMessageEvent),
     onUserEvent('message.changed', markSenderIdle),
     onUserEvent('conversation.changed', applyConversationEvent),
+    onServerMessage('ready', removeOutdatedMessages),
     onServerMessage('conversation.typing', markPeerTyping),
     onSessionEnd(clearTypingPeers),
   ],

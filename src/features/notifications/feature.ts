@@ -2,7 +2,7 @@ import type { Feature } from '../../shared/navigation/types';
 import { onUserEvent } from '../../shared/realtime/listeners';
 import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
 import { NotificationsScreen } from './screens/NotificationsScreen';
-import { dismissAlert, raiseAlert, subscribeToAlertTaps } from './services/alerts';
+import { dismissAlert, displayAlert, subscribeToAlertTaps } from './services/alerts';
 import { applyChangedEvent, applyReceivedEvent } from './services/notificationCache';
 
 export interface NotificationsParamList {
@@ -17,7 +17,7 @@ export const notificationsFeature: Feature<NotificationsParamList> = {
   },
   start: () => [
     onUserEvent('notification.received', applyReceivedEvent),
-    onUserEvent('notification.received', raiseAlert),
+    onUserEvent('notification.received', displayAlert),
     onUserEvent('notification.changed', applyChangedEvent),
     onUserEvent('notification.changed', dismissAlert),
     subscribeToAlertTaps(),

@@ -25,7 +25,7 @@ const pressButton = async (name: string | RegExp) =>
 function receiveNotification(overrides = {}, isMuted = false) {
   return environment.socket.emitEvent({
     type: 'notification.received',
-    notification: { ...notification, ...overrides },
+    notification: { ...notification, createdAt: new Date().toISOString(), ...overrides },
     isMuted,
   });
 }
@@ -49,7 +49,7 @@ describe('alerts', () => {
     expect(getAlerts()).toMatchObject([{ title: 'Leo Brandt (2)', body: 'In?' }]);
   });
 
-  it('raises none for the screen that the user is looking at', async () => {
+  it('displays none for the screen that the user is looking at', async () => {
     await renderApp(environment, { route: notification.targetRoute });
 
     await receiveNotification();
@@ -57,7 +57,7 @@ describe('alerts', () => {
     expect(getAlerts()).toEqual([]);
   });
 
-  it('raises one for that screen while the app is in the background', async () => {
+  it('displays one for that screen while the app is in the background', async () => {
     await renderApp(environment, { route: notification.targetRoute });
     focusManager.setFocused(false);
 
@@ -66,10 +66,18 @@ describe('alerts', () => {
     expect(getAlerts()).toHaveLength(1);
   });
 
-  it('raises none for a muted category', async () => {
+  it('displays none for a muted category', async () => {
     await renderApp(environment);
 
     await receiveNotification({}, true);
+
+    expect(getAlerts()).toEqual([]);
+  });
+
+  it('displays none for a notification from while the app was closed', async () => {
+    await renderApp(environment);
+
+    await receiveNotification({ createdAt: '2020-01-01T12:00:00Z' });
 
     expect(getAlerts()).toEqual([]);
   });

@@ -24,3 +24,8 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** Reports whether the server did not process the request, so that a repeat may succeed. */
+export function isTransientError(error: unknown): boolean {
+  return hasErrorCode(error, 'network', 'unavailable', 'internal', 'rateLimited');
+}

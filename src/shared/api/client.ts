@@ -45,9 +45,10 @@ function createApiError({ response, message }: AxiosError): ApiError {
 async function sendRequest(
   method: HttpMethod,
   template: string,
-  { path, query, body, signal, timeoutMs, onUploadProgress }: UntypedOptions = {},
+  options: UntypedOptions = {},
 ): Promise<unknown> {
-  const { token } = useSessionStore.getState();
+  const { path, query, body, signal, timeoutMs, onUploadProgress } = options;
+  const token = options.token ?? useSessionStore.getState().token;
   try {
     const response = await httpClient.request<unknown>({
       method,

@@ -8,6 +8,8 @@ export type PathOf<Method extends HttpMethod> = {
 }[keyof paths];
 
 export interface TransportOptions {
+  /** Replaces the token of the current session. */
+  token?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
   onUploadProgress?: (fraction: number) => void;

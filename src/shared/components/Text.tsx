@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorName, colors, typography } from '../theme/tokens';
 
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { create } from 'zustand';
 import type { LocalImage } from '../../platform/images';
 import { getPlatform } from '../../platform/platform';
 import { createId } from '../api/createId';
@@ -6,6 +7,13 @@ import { showToast } from '../components/toast/toastStore';
 import type { LocalPhoto } from './photo';
 
 export const maxPhotoDimension = 2048;
+
+const usePreparationStore = create(() => ({ isPreparing: false }));
+
+/** Whether picked photos are being shrunk. A composer must not submit without them meanwhile. */
+export function useIsPreparingPhotos(): boolean {
+  return usePreparationStore((state) => state.isPreparing);
+}
 
 async function createLocalPhoto(image: LocalImage): Promise<LocalPhoto> {
   const { imageResizer, files } = getPlatform();
@@ -28,6 +36,7 @@ export async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
 
   const photos: LocalPhoto[] = [];
   let unreadableCount = 0;
+  usePreparationStore.setState({ isPreparing: true });
   // One at a time, since each decoded photo takes tens of megabytes.
   for (const image of images) {
     try {
@@ -36,6 +45,7 @@ export async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
       unreadableCount += 1;
     }
   }
+  usePreparationStore.setState({ isPreparing: false });
   if (unreadableCount > 0) {
     showToast(t('media:unreadable', { count: unreadableCount }), { tone: 'error' });
   }

@@ -31,7 +31,7 @@ export function useZoomGesture(
   const fitScale = Math.min(size.width / photo.width, size.height / photo.height);
 
   /** Animates to `targetScale`, at the nearest offset that keeps the photo in the viewport. */
-  function settle(targetScale: number, targetX: number, targetY: number) {
+  function animateZoom(targetScale: number, targetX: number, targetY: number) {
     'worklet';
     const maxX = Math.max(0, (photo.width * fitScale * targetScale - size.width) / 2);
     const maxY = Math.max(0, (photo.height * fitScale * targetScale - size.height) / 2);
@@ -50,7 +50,7 @@ export function useZoomGesture(
       offsetX.set(centerX + (offsetX.get() - centerX) * scaleChange);
       offsetY.set(centerY + (offsetY.get() - centerY) * scaleChange);
     })
-    .onEnd(() => settle(clamp(scale.get(), 1, maxScale), offsetX.get(), offsetY.get()));
+    .onEnd(() => animateZoom(clamp(scale.get(), 1, maxScale), offsetX.get(), offsetY.get()));
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
@@ -58,7 +58,7 @@ export function useZoomGesture(
     .onEnd(({ x, y }) => {
       const targetScale = isZoomed ? 1 : doubleTapScale;
       const shift = targetScale - 1;
-      settle(targetScale, (size.width / 2 - x) * shift, (size.height / 2 - y) * shift);
+      animateZoom(targetScale, (size.width / 2 - x) * shift, (size.height / 2 - y) * shift);
     });
 
   const pan = Gesture.Pan()
@@ -68,7 +68,7 @@ export function useZoomGesture(
       offsetX.set(offsetX.get() + changeX);
       offsetY.set(offsetY.get() + changeY);
     })
-    .onEnd(() => settle(clamp(scale.get(), 1, maxScale), offsetX.get(), offsetY.get()));
+    .onEnd(() => animateZoom(clamp(scale.get(), 1, maxScale), offsetX.get(), offsetY.get()));
 
   const dismiss = Gesture.Pan()
     .enabled(!isZoomed)

@@ -31,7 +31,7 @@ export interface WriteType<Payload = unknown, Result = unknown> {
 
 const writeTypes = new Map<string, WriteType>();
 
-/** Call it in a feature's `start`, so that stored writes are sent before its screens are opened. */
+/** The app calls it at start-up, so that stored writes are sent before their screens are opened. */
 export function registerWriteTypes(...newWriteTypes: WriteType[]): void {
   newWriteTypes.forEach((writeType) => writeTypes.set(writeType.name, writeType));
 }

@@ -24,24 +24,22 @@ function createDispatcher<Union extends { type: string }>() {
     return () => listeners.delete(filteredListener);
   }
 
-  function useListener<Type extends Union['type']>(type: Type, listener: Listener<Type>): void {
-    const handleMember = useEffectEvent(listener);
-    useEffect(() => addListener(type, (member) => handleMember(member)), [type]);
-  }
-
-  return { dispatch, addListener, useListener };
+  return { dispatch, addListener };
 }
 
 /** Every message of the socket. `ready` arrives after each connect and reconnect. */
-export const {
-  dispatch: dispatchServerMessage,
-  addListener: onServerMessage,
-  useListener: useServerMessage,
-} = createDispatcher<Schema<'ServerMessage'>>();
+export const { dispatch: dispatchServerMessage, addListener: onServerMessage } =
+  createDispatcher<Schema<'ServerMessage'>>();
+
+/** Listens to one type of server message while the calling component is mounted. */
+export function useServerMessage<Type extends Schema<'ServerMessage'>['type']>(
+  type: Type,
+  listener: (message: Extract<Schema<'ServerMessage'>, { type: Type }>) => void,
+): void {
+  const handleMessage = useEffectEvent(listener);
+  useEffect(() => onServerMessage(type, (message) => handleMessage(message)), [type]);
+}
 
 /** The events of the durable user stream, each once and in order. */
-export const {
-  dispatch: dispatchUserEvent,
-  addListener: onUserEvent,
-  useListener: useUserEvent,
-} = createDispatcher<Schema<'UserEvent'>>();
+export const { dispatch: dispatchUserEvent, addListener: onUserEvent } =
+  createDispatcher<Schema<'UserEvent'>>();

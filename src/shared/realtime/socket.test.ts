@@ -1,6 +1,7 @@
 import { createEnvironment, type Environment, sessionToken } from '../../../test/environment';
 import { advanceTime, startServices } from '../../../test/startServices';
 import { queryClient } from '../api/queryClient';
+import { endSession, startSession } from '../session/session';
 import { useSessionStore } from '../session/sessionStore';
 import { subscribeToChannel } from './channels';
 import { heartbeatIntervalMs, responseTimeoutMs } from './connection';
@@ -36,6 +37,24 @@ it('resumes after the last event id', async () => {
   await reconnect();
 
   expect(getSentMessages('authenticate')[1]).toMatchObject({ lastEventId: 41 });
+});
+
+it('resumes after the last event id following a restart', async () => {
+  const event = { type: 'account.changed', account: environment.account } as const;
+  await environment.socket.emitMessage({ type: 'event', id: 41, event });
+
+  await startServices();
+
+  expect(getSentMessages('authenticate')[1]).toMatchObject({ lastEventId: 41 });
+});
+
+it('does not resume the stream of the previous user', async () => {
+  await endSession();
+
+  await startSession({ token: 'next-token', user: environment.account });
+  await advanceTime(0);
+
+  expect(getSentMessages('authenticate')[1]).toEqual({ type: 'authenticate', token: 'next-token' });
 });
 
 it.each([true, false])('invalidates queries if isReloadRequired is %s', async (expected) => {

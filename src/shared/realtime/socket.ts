@@ -5,6 +5,7 @@ import { getBackoffDelay } from '../api/getBackoffDelay';
 import type { Schema } from '../api/schema';
 import { revokeSession } from '../session/session';
 import { type Connection, openConnection } from './connection';
+import { getLastEventId, setLastEventId } from './lastEventId';
 import { dispatchServerMessage, dispatchUserEvent } from './listeners';
 import { synchronizeServerClock } from './serverClock';
 
@@ -15,6 +16,12 @@ const maxReconnectDelayMs = 8_000;
 export const useSocketStore = create(() => ({ isConnected: false }));
 
 let connection: Connection | undefined;
+let firstConnectTime: number | undefined;
+
+/** Reports whether `serverTime` precedes the first connect since the app started or signed in. */
+export function isBeforeFirstConnect(serverTime: string): boolean {
+  return Date.parse(serverTime) < (firstConnectTime ?? Infinity);
+}
 
 /** Sends a transient message. Returns false, and drops it, while the socket is not connected. */
 export function sendSocketMessage(message: Schema<'ClientMessage'>): boolean {
@@ -31,11 +38,11 @@ export function checkSocket(): void {
 }
 
 /**
- * Keeps one socket connected until the returned function is called. `onReload` runs when events
- * may have been missed: on the first connect, and when the server cannot resume the stream.
+ * Keeps one socket connected until the returned function is called. `onReload` runs when the cache
+ * may be outdated: on the first connect, and when the server cannot resume the stream.
  */
 export function startSocket(token: string, onReload: () => void): Unsubscribe {
-  let lastEventId: number | undefined;
+  firstConnectTime = undefined;
   let failureCount = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -50,7 +57,7 @@ export function startSocket(token: string, onReload: () => void): Unsubscribe {
     disconnect();
     if (onlineManager.isOnline()) {
       connection = openConnection({
-        authentication: { type: 'authenticate', token, lastEventId },
+        authentication: { type: 'authenticate', token, lastEventId: getLastEventId() },
         onMessage: handleMessage,
         onLoss: handleLoss,
       });
@@ -68,8 +75,9 @@ export function startSocket(token: string, onReload: () => void): Unsubscribe {
   }
 
   function handleReady(message: Schema<'ReadyMessage'>) {
-    const isReloadRequired = message.isReloadRequired || lastEventId === undefined;
-    lastEventId = message.lastEventId;
+    const isReloadRequired = message.isReloadRequired || firstConnectTime === undefined;
+    firstConnectTime ??= Date.parse(message.serverTime);
+    setLastEventId(message.lastEventId);
     failureCount = 0;
     synchronizeServerClock(message.serverTime);
     useSocketStore.setState({ isConnected: true });
@@ -82,7 +90,7 @@ export function startSocket(token: string, onReload: () => void): Unsubscribe {
     if (message.type === 'ready') {
       handleReady(message);
     } else if (message.type === 'event') {
-      lastEventId = message.id;
+      setLastEventId(message.id);
       dispatchUserEvent(message.event);
     }
     dispatchServerMessage(message);

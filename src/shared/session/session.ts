@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../../platform/createTaskQueue';
 import { getPlatform } from '../../platform/platform';
 import type { Unsubscribe } from '../../platform/subscription';
 import type { Schema } from '../api/schema';
@@ -7,6 +8,8 @@ type SessionEndListener = () => unknown;
 
 const accountKey = 'account';
 const sessionEndListeners = new Set<SessionEndListener>();
+// `deleteStoredToken` reads and then deletes, and a sign-in must not write between the two.
+const enqueueKeychainTask = createTaskQueue();
 
 function openSessionStorage() {
   return getPlatform().storage.openStore('session');
@@ -18,22 +21,33 @@ export function onSessionEnd(listener: SessionEndListener): Unsubscribe {
   return () => sessionEndListeners.delete(listener);
 }
 
-/** Reads the stored session without a request. Resolves with nothing if there is none. */
-export async function readStoredSession(): Promise<Schema<'Session'> | undefined> {
+/** Reads the stored session without a request. A token with no account awaits its revocation. */
+export async function readStoredSession(): Promise<Partial<Schema<'Session'>>> {
   const [token, accountJson] = await Promise.all([
     getPlatform().keychain.getToken(),
     openSessionStorage().getItem(accountKey),
   ]);
-  return token && accountJson
-    ? { token, user: JSON.parse(accountJson) as Schema<'Account'> }
-    : undefined;
+  return {
+    token: token ?? undefined,
+    user: accountJson ? (JSON.parse(accountJson) as Schema<'Account'>) : undefined,
+  };
 }
 
 /** Stores the result of `POST /auth/verify` and enters the signed-in state. */
 export async function startSession({ token, user }: Schema<'Session'>): Promise<void> {
-  await getPlatform().keychain.setToken(token);
+  await enqueueKeychainTask(() => getPlatform().keychain.setToken(token));
   await openSessionStorage().setItem(accountKey, JSON.stringify(user));
   useSessionStore.setState({ status: 'signedIn', token, account: user, wasRevoked: false });
+}
+
+/** Deletes `token` from the keychain, unless a newer session has replaced it. */
+export function deleteStoredToken(token: string): Promise<void> {
+  const { keychain } = getPlatform();
+  return enqueueKeychainTask(async () => {
+    if ((await keychain.getToken()) === token) {
+      await keychain.deleteToken();
+    }
+  });
 }
 
 /** Replaces the signed-in user's record. The record of an ended session is ignored. */
@@ -45,7 +59,7 @@ export function setAccount(account: Schema<'Account'>): void {
 }
 
 /** Leaves the signed-in state and deletes the user's data from the device, with no request. */
-export async function endSession({ wasRevoked = false } = {}): Promise<void> {
+export async function endSession({ wasRevoked = false, isTokenKept = false } = {}): Promise<void> {
   useSessionStore.setState({
     status: 'signedOut',
     token: undefined,
@@ -54,7 +68,7 @@ export async function endSession({ wasRevoked = false } = {}): Promise<void> {
   });
   const { keychain, files, notifications } = getPlatform();
   await Promise.all([
-    keychain.deleteToken(),
+    isTokenKept || enqueueKeychainTask(keychain.deleteToken),
     openSessionStorage().clear(),
     files.deleteAllImages(),
     notifications.cancelAll(),

@@ -9,10 +9,12 @@ import { clearDrafts, restoreDrafts } from '../offline/drafts';
 import { clearQueries, restoreQueries, startQueryPersistence } from '../offline/queryPersistence';
 import { clearWrites, restoreWrites } from '../offline/writeQueue';
 import { startWriteSender } from '../offline/writeSender';
+import { clearLastEventId, restoreLastEventId } from '../realtime/lastEventId';
 import { onUserEvent } from '../realtime/listeners';
 import { startSocket } from '../realtime/socket';
 import { endSession, onSessionEnd, readStoredSession, setAccount } from './session';
 import { useSessionStore } from './sessionStore';
+import { signOut } from './signOut';
 
 function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -25,18 +27,18 @@ function reloadServerData(): void {
 
 function clearUserData(): Promise<unknown> {
   clearUploads();
-  return Promise.all([clearQueries(), clearDrafts(), clearWrites()]);
+  return Promise.all([clearQueries(), clearDrafts(), clearWrites(), clearLastEventId()]);
 }
 
 async function restoreSession(): Promise<void> {
-  const session = await readStoredSession();
-  if (!session) {
-    // Completes an interrupted sign-out, and deletes the token that survives a reinstall on iOS.
-    await endSession();
+  const { token, user } = await readStoredSession();
+  if (!token || !user) {
+    // Completes a sign-out that was interrupted or had no network.
+    await signOut(token);
     return;
   }
-  await Promise.all([restoreQueries(), restoreDrafts(), restoreWrites()]);
-  useSessionStore.setState({ status: 'signedIn', token: session.token, account: session.user });
+  await Promise.all([restoreQueries(), restoreDrafts(), restoreWrites(), restoreLastEventId()]);
+  useSessionStore.setState({ status: 'signedIn', token, account: user });
 }
 
 /** Runs the socket, the cache and the write queue while a user with a profile is signed in. */

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { getPlatform } from '../../../platform/platform';
 import { Card } from '../../../shared/components/Card';
 import { SettingsRow } from '../../../shared/components/SettingsRow';
-import { showToast } from '../../../shared/components/toast/toastStore';
+import { copyText } from '../../../shared/sharing/copyText';
 import { useOperator } from '../hooks/useOperator';
 
 /** A row that writes to the operator. It appears once the address has loaded. */
@@ -11,14 +10,9 @@ export function OperatorContact({ title }: { title: string }) {
   const { t } = useTranslation('auth');
   const contactEmail = useOperator().data?.contactEmail;
 
-  async function composeEmail(address: string) {
-    try {
-      await Linking.openURL(`mailto:${address}`);
-    } catch {
-      // The device has no mail app.
-      await getPlatform().clipboard.copyText(address);
-      showToast(t('addressCopied'));
-    }
+  function composeEmail(address: string) {
+    // `openURL` rejects on a device with no mail app.
+    Linking.openURL(`mailto:${address}`).catch(() => copyText(address, t('addressCopied')));
   }
 
   if (!contactEmail) {
@@ -30,7 +24,7 @@ export function OperatorContact({ title }: { title: string }) {
         icon="mail"
         title={title}
         subtitle={contactEmail}
-        onPress={() => void composeEmail(contactEmail)}
+        onPress={() => composeEmail(contactEmail)}
       />
     </Card>
   );

@@ -10,7 +10,11 @@ const fadeColors = [colors.background, colors.background, colors.background] as 
 export function StadiumBackground() {
   return (
     <View aria-hidden className="absolute inset-x-0 -bottom-[24%] top-0 overflow-hidden">
-      <View className="h-full min-w-full self-start" style={{ aspectRatio: imageAspectRatio }}>
+      {/* The image ends above the gradient, whose edge can cover only part of a pixel row. */}
+      <View
+        className="h-full min-w-full self-start pb-0.5"
+        style={{ aspectRatio: imageAspectRatio }}
+      >
         <Image source={stadiumImage} style={{ width: '100%', height: '100%' }} />
       </View>
       <Gradient direction="vertical" colors={fadeColors} opacities={[0, 0.3, 1]} />

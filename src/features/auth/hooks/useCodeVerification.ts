@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { getPlatform } from '../../../platform/platform';
-import { ApiError, hasErrorCode } from '../../../shared/api/apiError';
+import { ApiError, hasErrorCode, isTransientError } from '../../../shared/api/apiError';
 import { createId } from '../../../shared/api/createId';
 import type { Schema } from '../../../shared/api/schema';
 import { isCodeLocked } from '../getCodeErrorMessage';
@@ -14,14 +14,6 @@ export interface CodeVerificationOptions {
   /** Receives the session of a sign-in, and nothing for an account deletion. */
   onVerified: (session: Schema<'Session'> | undefined) => unknown;
   onError?: (error: unknown) => void;
-}
-
-/** Reports whether the server judged the code, as opposed to not being reached or failing. */
-function isRefusal(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    !hasErrorCode(error, 'network', 'unavailable', 'internal', 'rateLimited')
-  );
 }
 
 /** The state of code entry: a full code is verified at once, and a new one can be requested. */
@@ -62,7 +54,7 @@ export function useCodeVerification({
 
   const { error } = verification;
   const needsNewCode = isCodeLocked(error) || hasErrorCode(error, 'codeExpired');
-  const isCodeRefused = isRefusal(error);
+  const isCodeRefused = error instanceof ApiError && !isTransientError(error);
 
   function changeText(text: string) {
     const newCode = readCodeInput(code, text);

@@ -15,6 +15,7 @@ import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { FormScreen } from '../../../shared/components/layout/FormScreen';
 import { Text } from '../../../shared/components/Text';
 import type { LocalPhoto } from '../../../shared/media/photo';
+import { useIsPreparingPhotos } from '../../../shared/media/pickPhotos';
 import { useAccountId } from '../../../shared/session/sessionStore';
 import { AvatarPicker } from '../components/AvatarPicker';
 import { UsernameField } from '../components/UsernameField';
@@ -32,6 +33,7 @@ export function ProfileSetupScreen() {
   const accountId = useAccountId();
   const signOut = useSignOut();
   const profileSetup = useProfileSetup();
+  const isPreparingPhoto = useIsPreparingPhotos();
   const [photo, setPhoto] = useState<LocalPhoto>();
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(profileSchema),
@@ -57,7 +59,11 @@ export function ProfileSetupScreen() {
       footer={
         <>
           <ErrorText message={formState.errors.root?.message} />
-          <Button label={t('setup.submit')} isBusy={profileSetup.isPending} onPress={submit} />
+          <Button
+            label={t('setup.submit')}
+            isBusy={profileSetup.isPending || isPreparingPhoto}
+            onPress={submit}
+          />
         </>
       }
     >

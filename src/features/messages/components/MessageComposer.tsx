@@ -4,7 +4,7 @@ import type { Schema } from '../../../shared/api/schema';
 import { ComposerBar } from '../../../shared/components/forms/ComposerBar';
 import { IconButton } from '../../../shared/components/IconButton';
 import { AttachmentStrip } from '../../../shared/media/AttachmentStrip';
-import { pickPhotos } from '../../../shared/media/pickPhotos';
+import { pickPhotos, useIsPreparingPhotos } from '../../../shared/media/pickPhotos';
 import { enqueueWrite } from '../../../shared/offline/writeQueue';
 import { requestAlertPermission } from '../../notifications/services/alertPermission';
 import { useTypingReport } from '../hooks/useTypingReport';
@@ -18,6 +18,7 @@ export function MessageComposer({ peer }: { peer: Schema<'UserSummary'> }) {
   const { t } = useTranslation('messages');
   const { draft, updateDraft, clearDraft } = useMessageDraft(peer.id);
   const { reportTyping, resetTyping } = useTypingReport(peer.id);
+  const isPreparingPhotos = useIsPreparingPhotos();
   const { text, photos, edit } = draft;
 
   if (edit) {
@@ -61,6 +62,7 @@ export function MessageComposer({ peer }: { peer: Schema<'UserSummary'> }) {
       onSend={sendDraft}
       maxLength={fieldLimits.messageText.max}
       hasAttachment={hasPhotos}
+      isBusy={isPreparingPhotos}
       leading={
         !hasPhotos && (
           <IconButton
@@ -69,6 +71,7 @@ export function MessageComposer({ peer }: { peer: Schema<'UserSummary'> }) {
             iconSize={24}
             color="textSecondary"
             label={t('composer.attach')}
+            isDisabled={isPreparingPhotos}
             onPress={() => void attachPhotos()}
           />
         )

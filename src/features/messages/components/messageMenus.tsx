@@ -4,18 +4,14 @@ import type { Schema } from '../../../shared/api/schema';
 import { confirmAction } from '../../../shared/components/sheet/confirmAction';
 import { type MenuItem, showMenu } from '../../../shared/components/sheet/showMenu';
 import { Text } from '../../../shared/components/Text';
-import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
+import { copyText } from '../../../shared/sharing/copyText';
+import { showErrorToast } from '../../../shared/components/toast/toastStore';
 import { confirmDiscardWrite } from '../../../shared/offline/confirmDiscardWrite';
 import { showReportSheet } from '../../safety/components/showReportSheet';
 import { startMessageEdit } from '../store/messageDraft';
 import { applyMessage } from '../services/messageCache';
 import { deleteMessage } from '../services/messagesApi';
 import type { QueuedMessage } from '../services/sendMessageWrite';
-
-async function copyText(text: string): Promise<void> {
-  await getPlatform().clipboard.copyText(text);
-  showToast(t('messages:message.copied'));
-}
 
 async function confirmDeletion(peerId: string, messageId: string): Promise<void> {
   const isConfirmed = await confirmAction({
@@ -41,7 +37,7 @@ function showMessageMenu(text: string, items: MenuItem[]): void {
       text !== '' && {
         label: t('common:actions.copy'),
         icon: 'copy-outline',
-        onPress: () => void copyText(text).catch(showErrorToast),
+        onPress: () => copyText(text, t('messages:message.copied')),
       },
       ...items,
     ],

@@ -50,6 +50,22 @@ describe('sending', () => {
     expect(screen.getByText('Sending')).toBeOnTheScreen();
   });
 
+  it('disables Send while picked photos are being shrunk', async () => {
+    const { imagePicker, imageResizer } = environment.platform;
+    const image = { uri: 'file:///picked.jpg', width: 4000, height: 3000 };
+    let finishResize;
+    imagePicker.pickImages.mockResolvedValue([image]);
+    imageResizer.resizeImage.mockReturnValue(new Promise((resolve) => (finishResize = resolve)));
+    await openThread();
+    fireEvent.changeText(getInput(), 'Our view');
+
+    await pressButton('Attach photos');
+
+    expect(await screen.findByRole('button', { name: 'Send', disabled: true })).toBeOnTheScreen();
+    finishResize(image);
+    expect(await screen.findByRole('button', { name: 'Send', disabled: false })).toBeOnTheScreen();
+  });
+
   it('sends the same id again on Retry after lost responses', async () => {
     environment.server.on(sendRoute, dropResponse);
     await openThread();

@@ -5,7 +5,7 @@ import type { QueuedMessage } from './sendMessageWrite';
 
 type Message = Schema<'Message'>;
 
-export interface SentRow {
+interface SentRow {
   kind: 'sent';
   id: string;
   message: Message;

@@ -2,7 +2,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { buildMessage } from '../../../../test/messageBuilders';
 import { queryClient } from '../../../shared/api/queryClient';
 import type { Schema } from '../../../shared/api/schema';
-import { applyMessage, messageKeys } from './messageCache';
+import { applyMessage, messageKeys, removeOutdatedMessages } from './messageCache';
 
 const queryKey = messageKeys.messages('peer');
 const buildNumberedMessage = (sequenceNumber: number) =>
@@ -39,3 +39,15 @@ it('ignores the edit of a message whose page is not loaded', () => {
 
   expect(getSequenceNumbers()).toEqual([5, 4]);
 });
+
+it.each([
+  [true, undefined],
+  [false, [5, 4]],
+])(
+  'with isReloadRequired %s, leaves %j of a thread that is not open',
+  (isReloadRequired, expected) => {
+    removeOutdatedMessages({ type: 'ready', lastEventId: 1, serverTime: '', isReloadRequired });
+
+    expect(getSequenceNumbers()).toEqual(expected);
+  },
+);

@@ -16,6 +16,7 @@ export const messageKeys = {
   conversations: ['conversations'],
   unreadCount: ['unreadMessageCount'],
   thread: (peerId: string) => ['thread', peerId],
+  allMessages: ['messages'],
   messages: (peerId: string) => ['messages', peerId],
 };
 
@@ -70,5 +71,12 @@ export function applyConversationEvent({ conversation }: Schema<'ConversationCha
     updatePagedItems<Message>(messageKeys.messages(peer.id), (items) =>
       items.filter(({ senderId }) => senderId !== peer.id),
     );
+  }
+}
+
+/** Without the missed events, a saved thread may hold messages that were deleted meanwhile. */
+export function removeOutdatedMessages({ isReloadRequired }: Schema<'ReadyMessage'>): void {
+  if (isReloadRequired) {
+    queryClient.removeQueries({ queryKey: messageKeys.allMessages, type: 'inactive' });
   }
 }

@@ -3,7 +3,7 @@ import type { Schema } from '../../../shared/api/schema';
 
 /** While a user types, their app reports it once in this interval. */
 export const typingIntervalMs = 3_000;
-export const typingTimeoutMs = 2 * typingIntervalMs;
+const typingTimeoutMs = 2 * typingIntervalMs;
 
 type Timer = ReturnType<typeof setTimeout>;
 

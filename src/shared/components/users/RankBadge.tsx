@@ -8,7 +8,7 @@ const tierGradients = [gradients.bronze, gradients.silver, gradients.gold, gradi
 const tiersPerGradient = 4;
 const shieldPath = 'M10 0l10 3.4v8.2c0 5.4-3.9 10-10 12.4C3.9 21.6 0 17 0 11.6V3.4z';
 
-export function getRankGradient(tier: number) {
+function getRankGradient(tier: number) {
   return tierGradients[Math.floor((tier - 1) / tiersPerGradient)] ?? gradients.bronze;
 }
 
