@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createId } from '../src/shared/api/createId';
 import type { Schema } from '../src/shared/api/schema';
 import { buildUser } from './builders';
@@ -65,8 +65,4 @@ export async function renderGame(environment: Environment, game: Game): Promise<
 export async function emitGame({ server, socket }: Environment, game: Game): Promise<void> {
   server.on(`GET /games/${game.id}`, game);
   await socket.emitEvent({ type: 'game.changed', gameId: game.id, game });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -32,6 +32,7 @@ export const albumsStrings = {
     report: 'Report photo',
   },
   uploads: {
+    preparing: 'Getting your photos ready…',
     waiting: 'Adding photo',
     failed: 'Photo not added',
     failedCount_one: '{{count}} photo wasn’t added.',

@@ -47,6 +47,7 @@ export const feedStrings = {
     emptyMessage: 'Get the first word in.',
     options: 'Comment options',
     copied: 'Comment copied',
+    copyDraft: 'Copy your unsent comment',
     report: 'Report comment',
     delete: 'Delete comment',
     deleteTitle: 'Delete this comment?',

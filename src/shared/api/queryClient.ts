@@ -1,5 +1,6 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from './apiError';
+import { reuseUnchangedData } from './reuseUnchangedData';
 
 /**
  * With no network a query fails at once and keeps its data, so a screen shows `data` whenever it
@@ -7,7 +8,13 @@ import { hasErrorCode } from './apiError';
  */
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, staleTime: 15_000 },
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: false,
+      staleTime: 15_000,
+      structuralSharing: reuseUnchangedData,
+    },
     mutations: { networkMode: 'always' },
   },
   queryCache: new QueryCache({

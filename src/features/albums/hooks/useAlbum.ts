@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { albumKeys, getAlbum } from '../services/albumService';
+import { albumKeys } from '../services/albumCache';
+import { getAlbum } from '../services/albumsApi';
 
 export function useAlbum(albumId: string) {
   return useQuery({

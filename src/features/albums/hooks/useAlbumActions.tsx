@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldLimits } from '../../../shared/api/fieldLimits';
 import { confirmAction } from '../../../shared/components/sheet/confirmAction';
@@ -6,21 +6,25 @@ import { showSheet } from '../../../shared/components/sheet/sheetStore';
 import { showMenu } from '../../../shared/components/sheet/showMenu';
 import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
 import { pickPhotos } from '../../../shared/media/pickPhotos';
+import { useCloseScreen } from '../../../shared/navigation/useCloseScreen';
 import { AlbumTitleSheet } from '../components/AlbumTitleSheet';
-import { type Album, deleteAlbum, deleteAlbumPhoto, renameAlbum } from '../services/albumService';
+import { type Album, deleteAlbum, deleteAlbumPhoto, renameAlbum } from '../services/albumsApi';
 import { discardAlbumUploads, startAlbumUploads, useAlbumUploads } from '../store/albumUploads';
 
 /** What the owner of an album can do with it. */
 export function useAlbumActions(album: Album) {
   const { t } = useTranslation(['albums', 'common']);
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
+  const [isPicking, setIsPicking] = useState(false);
   const uploads = useAlbumUploads(album.id);
   const deletion = { confirmLabel: t('common:actions.delete'), isDestructive: true };
 
   async function addPhotos() {
     const freeCount = fieldLimits.albumPhotos.max - album.photos.length - uploads.length;
     if (freeCount > 0) {
+      setIsPicking(true);
       startAlbumUploads(album.id, await pickPhotos(freeCount));
+      setIsPicking(false);
     } else {
       showToast(t('errors.albumFull'), { tone: 'info' });
     }
@@ -40,7 +44,7 @@ export function useAlbumActions(album: Album) {
       await deleteAlbum(album.id);
       discardAlbumUploads(uploads);
       showToast(t('deleted'));
-      navigation.goBack();
+      closeScreen();
     }
   }
 
@@ -70,6 +74,8 @@ export function useAlbumActions(album: Album) {
   }
 
   return {
+    /** True until the picked photos are resized, which can take a minute for a full album. */
+    isPicking,
     addPhotos: () => void addPhotos(),
     deletePhoto: (photoId: string) => void confirmPhotoDeletion(photoId).catch(showErrorToast),
     showAlbumMenu,

@@ -9,7 +9,8 @@ import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { useAccountId } from '../../../shared/session/sessionStore';
 import { AlbumTile, AlbumTilesSkeleton, NewAlbumTile } from '../components/AlbumTile';
 import { AlbumTitleSheet } from '../components/AlbumTitleSheet';
-import { albumKeys, createAlbum, listAlbums } from '../services/albumService';
+import { albumKeys } from '../services/albumCache';
+import { createAlbum, listAlbums } from '../services/albumsApi';
 
 type Tile = Schema<'AlbumSummary'> | 'new';
 type TileRow = [Tile, Tile | undefined];

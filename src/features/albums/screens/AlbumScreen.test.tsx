@@ -2,15 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildImage, buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import { createId } from '../../../shared/api/createId';
 
 const addRoute = 'PUT /albums/{albumId}/photos/{photoId}';
 const pickedImage = { uri: 'file:///photo.jpg', width: 400, height: 300 };
 let environment: Environment;
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openAlbum(photoCount: number, ownerId = environment.account.id) {
   const id = createId();

@@ -6,9 +6,12 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../shared/components/layout/Screen';
 import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
+import { Notice } from '../../../shared/components/Notice';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { QueryFallback, type QueryState } from '../../../shared/components/states/QueryFallback';
 import { UnavailableState } from '../../../shared/components/states/UnavailableState';
+import { Avatar } from '../../../shared/components/users/Avatar';
+import { ProfileLink } from '../../../shared/components/users/ProfileLink';
 import type { PhotoAction } from '../../../shared/media/PhotoViewer';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { useAccountId } from '../../../shared/session/sessionStore';
@@ -17,16 +20,16 @@ import { AlbumGrid, AlbumGridSkeleton } from '../components/AlbumGrid';
 import { FailedUploadsNotice } from '../components/FailedUploadsNotice';
 import { useAlbum } from '../hooks/useAlbum';
 import { useAlbumActions } from '../hooks/useAlbumActions';
-import type { Album } from '../services/albumService';
+import type { Album } from '../services/albumsApi';
 import { useAlbumUploads } from '../store/albumUploads';
 
 function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
   const { t } = useTranslation('albums');
   const isOwn = useAccountId() === album.owner.id;
   const uploads = useAlbumUploads(album.id);
-  const { addPhotos, deletePhoto, showAlbumMenu } = useAlbumActions(album);
+  const { isPicking, addPhotos, deletePhoto, showAlbumMenu } = useAlbumActions(album);
   const addAction = { label: t('addPhotos'), onPress: addPhotos };
-  const hasFloatingButton = isOwn && album.photos.length + uploads.length > 0;
+  const hasFloatingButton = isOwn && !isPicking && album.photos.length + uploads.length > 0;
   const photoCount = t('photoCount', { count: album.photos.length });
   const photoAction: PhotoAction<Schema<'Image'>> = isOwn
     ? { label: t('photo.delete'), icon: 'trash-outline', onPress: ({ id }) => deletePhoto(id) }
@@ -45,13 +48,25 @@ function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
             isOwn ? photoCount : t('subtitle', { name: album.owner.displayName, photoCount })
           }
           actions={
-            isOwn && (
+            isOwn ? (
               <IconButton icon="ellipsis-horizontal" label={t('options')} onPress={showAlbumMenu} />
+            ) : (
+              <ProfileLink user={album.owner}>
+                <Avatar user={album.owner} size={44} />
+              </ProfileLink>
             )
           }
         />
       }
     >
+      {isPicking && (
+        <Notice
+          icon="images-outline"
+          color="primary"
+          message={t('uploads.preparing')}
+          className="mx-gutter mb-3"
+        />
+      )}
       <FailedUploadsNotice uploads={uploads} />
       <AlbumGrid
         query={query}
@@ -64,7 +79,7 @@ function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
             icon="images-outline"
             title={t('empty.title')}
             message={isOwn ? t('empty.ownMessage', fieldLimits.albumPhotos) : t('empty.message')}
-            action={isOwn ? addAction : undefined}
+            action={isOwn ? { ...addAction, isBusy: isPicking } : undefined}
           />
         }
       />

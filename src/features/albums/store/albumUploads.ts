@@ -4,7 +4,7 @@ import { hasErrorCode } from '../../../shared/api/apiError';
 import { getErrorMessage } from '../../../shared/api/getErrorMessage';
 import { deleteLocalPhotos, type LocalPhoto } from '../../../shared/media/photo';
 import { resetUploads, uploadPhoto } from '../../../shared/media/uploads';
-import { addAlbumPhoto } from '../services/albumService';
+import { addAlbumPhoto } from '../services/albumsApi';
 
 export interface AlbumUpload {
   albumId: string;

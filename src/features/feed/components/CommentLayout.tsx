@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { LinkedText } from '../../../shared/components/LinkedText';
 import { Text } from '../../../shared/components/Text';
 import { Avatar, type AvatarUser } from '../../../shared/components/users/Avatar';
+import { ProfileLink } from '../../../shared/components/users/ProfileLink';
 import { RankBadge } from '../../../shared/components/users/RankBadge';
 import { getDisplayName } from '../../../shared/format/users';
-import { useOpenProfile } from '../../../shared/navigation/useOpenProfile';
 
 interface CommentLayoutProps {
   author: AvatarUser & { rankTier: number };
@@ -18,20 +18,19 @@ interface CommentLayoutProps {
 
 /** The layout of a sent or unsent comment. */
 export function CommentLayout({ author, text, time, trailing, footer }: CommentLayoutProps) {
-  const openProfile = useOpenProfile();
   const name = getDisplayName(author);
 
   return (
     <View>
       <View className="flex-row items-start">
-        <Pressable
-          role={author.isDeleted ? undefined : 'button'}
-          disabled={author.isDeleted}
-          onPress={() => openProfile(author.id)}
-          className="min-h-11 flex-1 flex-row items-start gap-2.5 active:opacity-70"
+        <ProfileLink
+          user={author}
+          accessibilityLabel={time ? `${name}, ${time}` : name}
+          className="min-h-11 flex-1 flex-row items-start gap-2.5"
         >
           <Avatar user={author} size={36} />
-          <View className="flex-1 flex-row items-center gap-1.5">
+          {/* The text overlaps this padding, so it follows the name at any font scale. */}
+          <View className="flex-1 flex-row items-center gap-1.5 pb-5">
             <Text
               variant="label"
               color={author.isDeleted ? 'textTertiary' : 'textPrimary'}
@@ -45,11 +44,13 @@ export function CommentLayout({ author, text, time, trailing, footer }: CommentL
               {time}
             </Text>
           </View>
-        </Pressable>
+        </ProfileLink>
         {trailing}
       </View>
-      <View className="-mt-5 ml-[46px] mr-8 gap-1.5">
-        <LinkedText color="textSecondary">{text}</LinkedText>
+      <View className="-mt-5 ml-[46px] gap-1.5">
+        <LinkedText color="textSecondary" className="mr-8">
+          {text}
+        </LinkedText>
         {footer}
       </View>
     </View>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../shared/components/IconButton';
-import { useRelativeTime } from '../hooks/useRelativeTime';
+import { useRelativeTime } from '../../../shared/hooks/useRelativeTime';
 import type { Comment } from '../services/feedApi';
 import { showCommentMenu } from '../services/feedMenus';
 import { CommentLayout } from './CommentLayout';

@@ -4,10 +4,10 @@ import type { Schema } from '../../../shared/api/schema';
 import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { Avatar } from '../../../shared/components/users/Avatar';
+import { ProfileLink } from '../../../shared/components/users/ProfileLink';
 import { getDisplayName } from '../../../shared/format/users';
 import { openRoute } from '../../../shared/navigation/openRoute';
-import { useOpenProfile } from '../../../shared/navigation/useOpenProfile';
-import { useRelativeTime } from '../hooks/useRelativeTime';
+import { useRelativeTime } from '../../../shared/hooks/useRelativeTime';
 import type { FeedItem } from '../services/feedApi';
 
 interface ForumActivityCardProps {
@@ -17,7 +17,7 @@ interface ForumActivityCardProps {
 
 export function ForumActivityCard({ item, activity }: ForumActivityCardProps) {
   const { t } = useTranslation('feed');
-  const openProfile = useOpenProfile();
+
   const time = useRelativeTime(item.createdAt, { isShort: true });
   const { topicId, topicTitle, replySequence, excerpt } = activity;
   const name = getDisplayName(item.author);
@@ -30,17 +30,12 @@ export function ForumActivityCard({ item, activity }: ForumActivityCardProps) {
   return (
     <Card isPadded={false}>
       <View className="flex-row items-center gap-1 px-4 pt-2.5">
-        <Pressable
-          role="button"
-          aria-label={name}
-          onPress={() => openProfile(item.author.id)}
-          className="min-h-11 shrink flex-row items-center gap-2.5 active:opacity-70"
-        >
+        <ProfileLink user={item.author} className="min-h-11 shrink flex-row items-center gap-2.5">
           <Avatar user={item.author} size={30} />
           <Text variant="label" numberOfLines={1} className="shrink">
             {name}
           </Text>
-        </Pressable>
+        </ProfileLink>
         <Text variant="bodySmall" color="textSecondary" numberOfLines={1} className="shrink-0 grow">
           {verb}
         </Text>

@@ -6,7 +6,7 @@ import { LinkedText } from '../../../shared/components/LinkedText';
 import { Text } from '../../../shared/components/Text';
 import { UserRow } from '../../../shared/components/users/UserRow';
 import { PhotoGrid } from '../../../shared/media/PhotoGrid';
-import { useRelativeTime } from '../hooks/useRelativeTime';
+import { useRelativeTime } from '../../../shared/hooks/useRelativeTime';
 import type { FeedItem } from '../services/feedApi';
 import { showPostMenu } from '../services/feedMenus';
 import { PostActions } from './PostActions';

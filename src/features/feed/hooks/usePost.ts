@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
 import { getPost, listComments } from '../services/feedApi';
 import {
@@ -8,20 +9,24 @@ import {
   updateListedPost,
 } from '../services/feedCache';
 
-async function fetchPostIntoLists(feedItemId: string, signal: AbortSignal) {
-  const post = await removePostIfNotFound(feedItemId, getPost(feedItemId, signal));
-  updateListedPost(feedItemId, post);
-  return post;
-}
-
 /** A photo post. One that is in a list shows at once, also offline. */
 export function usePost(feedItemId: string) {
-  return useQuery({
+  const query = useQuery({
     queryKey: feedKeys.post(feedItemId),
-    queryFn: ({ signal }) => fetchPostIntoLists(feedItemId, signal),
+    queryFn: ({ signal }) => removePostIfNotFound(feedItemId, getPost(feedItemId, signal)),
     initialData: () => findListedPost(feedItemId),
     staleTime: 0,
   });
+  const fetchedPost = query.isSuccess && query.isFetchedAfterMount ? query.data : undefined;
+
+  // The lists follow the cached post, since the response lacks a like that was sent meanwhile.
+  useEffect(() => {
+    if (fetchedPost) {
+      updateListedPost(fetchedPost.id, fetchedPost);
+    }
+  }, [fetchedPost]);
+
+  return query;
 }
 
 export function useComments(feedItemId: string) {

@@ -2,12 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
 import { buildFeedItem } from '../../../../test/feedBuilders';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 
 let environment: Environment;
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function composePost(caption: string) {
   await pressButton('Add photos');

@@ -1,17 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
 import { buildFeedItem } from '../../../../test/feedBuilders';
+import { pressButton } from '../../../../test/pressButton';
 import { getCurrentRoute, renderApp } from '../../../../test/renderApp';
 import { createId } from '../../../shared/api/createId';
 import type { Schema } from '../../../shared/api/schema';
 
 const likeRoute = 'PUT /posts/{feedItemId}/like';
 let environment: Environment;
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openFeed(...items: Schema<'FeedItem'>[]) {
   environment.server.on('GET /feed', { items });

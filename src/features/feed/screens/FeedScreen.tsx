@@ -13,7 +13,7 @@ import { feedListProps } from '../components/feedListProps';
 import { RejectedComments } from '../components/RejectedComments';
 import { UnsentPostCard } from '../components/UnsentPostCard';
 import { useFeed } from '../hooks/useFeedItems';
-import { useUnsentWrites } from '../hooks/useUnsentWrites';
+import { useUnsentWrites } from '../../../shared/offline/useUnsentWrites';
 import type { FeedItem } from '../services/feedApi';
 import { photoPostWrite } from '../services/feedWrites';
 

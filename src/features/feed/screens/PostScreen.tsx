@@ -10,23 +10,25 @@ import { PagedList } from '../../../shared/components/lists/PagedList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { QueryFallback } from '../../../shared/components/states/QueryFallback';
 import { UserListSkeleton } from '../../../shared/components/states/Skeleton';
-import { UnavailableState } from '../../../shared/components/states/UnavailableState';
 import { Text } from '../../../shared/components/Text';
 import type { ScreenProps } from '../../../shared/navigation/types';
+import { useCloseScreen } from '../../../shared/navigation/useCloseScreen';
 import { CommentComposer } from '../components/CommentComposer';
 import { CommentRow } from '../components/CommentRow';
 import { FeedSkeleton } from '../components/FeedSkeleton';
 import { PhotoPostCard } from '../components/PhotoPostCard';
+import { UnavailablePost } from '../components/UnavailablePost';
 import { UnsentCommentRow } from '../components/UnsentCommentRow';
 import { useComments, usePost } from '../hooks/usePost';
-import { useUnsentWrites } from '../hooks/useUnsentWrites';
+import { useUnsentWrites } from '../../../shared/offline/useUnsentWrites';
 import type { Comment } from '../services/feedApi';
 import { invalidatePost } from '../services/feedCache';
 import { commentWrite } from '../services/feedWrites';
 
-export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
+export function PostScreen({ route }: ScreenProps<'Post'>) {
   const { feedItemId } = route.params;
   const { t } = useTranslation('feed');
+  const closeScreen = useCloseScreen();
   const postQuery = usePost(feedItemId);
   const commentsQuery = useComments(feedItemId);
   const unsentComments = useUnsentWrites(
@@ -50,7 +52,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
           <QueryFallback
             query={postQuery}
             skeleton={<FeedSkeleton count={1} />}
-            unavailable={<UnavailableState title={t('post.unavailableTitle')} />}
+            unavailable={<UnavailablePost feedItemId={feedItemId} />}
           />
         </ScrollContent>
       </Screen>
@@ -78,7 +80,7 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>) {
               <PhotoPostCard
                 post={postQuery.data}
                 onComment={() => inputRef.current?.focus()}
-                onDeleted={() => navigation.goBack()}
+                onDeleted={closeScreen}
               />
             </View>
             <Text role="heading" variant="sectionLabel" className="pt-1">

@@ -1,12 +1,12 @@
 import { t } from 'i18next';
-import { getPlatform } from '../../../platform/platform';
 import { removePagedItem } from '../../../shared/api/cacheUpdates';
 import { confirmAction } from '../../../shared/components/sheet/confirmAction';
 import { showMenu } from '../../../shared/components/sheet/showMenu';
 import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
-import { createLinkUrl } from '../../../shared/navigation/openRoute';
 import { getAccount } from '../../../shared/session/sessionStore';
-import { showReportSheet } from '../../safety/components/showReportSheet';
+import { copyText } from '../../../shared/sharing/copyText';
+import { shareLink } from '../../../shared/sharing/shareLink';
+import { createReportItem } from '../../safety/components/createReportItem';
 import { type Comment, deleteComment, deletePost, type FeedItem } from './feedApi';
 import { feedKeys, removeListedPost, updatePost } from './feedCache';
 
@@ -45,14 +45,9 @@ export function showPostMenu(post: FeedItem, onDeleted?: () => void): void {
       {
         label: t('common:actions.share'),
         icon: 'share-outline',
-        onPress: () => void getPlatform().share.shareText(createLinkUrl(`/posts/${post.id}`)),
+        onPress: () => shareLink(`/posts/${post.id}`),
       },
-      !isOwn && {
-        label: t('feed:post.report'),
-        icon: 'flag-outline',
-        isDestructive: true,
-        onPress: () => showReportSheet({ type: 'feedItem', id: post.id }),
-      },
+      !isOwn && createReportItem(t('feed:post.report'), { type: 'feedItem', id: post.id }),
       isOwn && {
         label: t('feed:post.delete'),
         icon: 'trash-outline',
@@ -70,17 +65,9 @@ export function showCommentMenu(feedItemId: string, comment: Comment): void {
       {
         label: t('common:actions.copy'),
         icon: 'copy-outline',
-        onPress: () => {
-          void getPlatform().clipboard.copyText(comment.text);
-          showToast(t('feed:comments.copied'));
-        },
+        onPress: () => copyText(comment.text, t('feed:comments.copied')),
       },
-      !isOwn && {
-        label: t('feed:comments.report'),
-        icon: 'flag-outline',
-        isDestructive: true,
-        onPress: () => showReportSheet({ type: 'comment', id: comment.id }),
-      },
+      !isOwn && createReportItem(t('feed:comments.report'), { type: 'comment', id: comment.id }),
       isOwn && {
         label: t('feed:comments.delete'),
         icon: 'trash-outline',

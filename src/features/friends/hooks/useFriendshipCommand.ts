@@ -7,18 +7,23 @@ import { getFirstName } from '../../../shared/format/users';
 import { type FriendshipCommand, friendshipCommands } from '../services/friendsApi';
 import { applyFriendship, invalidateFriends } from '../services/friendsCache';
 
+interface FriendshipChange {
+  target: Schema<'UserSummary'>;
+  command: FriendshipCommand;
+}
+
 /** Changes the friendship with `user`. `pendingCommand` is set while a request is in flight. */
 export function useFriendshipCommand(user: Schema<'UserSummary'>) {
   const { t } = useTranslation('friends');
+  // The target is a variable, since a list row can be recycled while its confirmation is open.
   const { mutate, isPending, variables } = useMutation({
-    // A change of key resets the pending state, for a list row that is recycled for another user.
-    mutationKey: ['friendship', user.id],
     scope: { id: `friendship/${user.id}` },
-    mutationFn: (command: FriendshipCommand) => friendshipCommands[command].send(user.id),
-    onSuccess(friendship) {
+    mutationFn: ({ target, command }: FriendshipChange) =>
+      friendshipCommands[command].send(target.id),
+    onSuccess(friendship, { target }) {
       applyFriendship(friendship);
       if (friendship.state === 'friends') {
-        showToast(t('nowFriends', { name: getFirstName(user) }));
+        showToast(t('nowFriends', { name: getFirstName(target) }));
       }
     },
     onError(error) {
@@ -29,5 +34,8 @@ export function useFriendshipCommand(user: Schema<'UserSummary'>) {
     },
   });
 
-  return { runCommand: mutate, pendingCommand: isPending ? variables : undefined };
+  return {
+    runCommand: (command: FriendshipCommand) => mutate({ target: user, command }),
+    pendingCommand: isPending && variables.target.id === user.id ? variables.command : undefined,
+  };
 }

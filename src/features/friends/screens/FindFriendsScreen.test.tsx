@@ -1,16 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import type { Schema } from '../../../shared/api/schema';
+import { invalidateFriends } from '../services/friendsCache';
 
 const requestRoute = 'PUT /friend-requests/{userId}';
 const user = buildUser();
 let environment: Environment;
 
 const findButton = (name: string) => screen.findByRole('button', { name });
-const pressButton = async (name: string) => fireEvent.press(await findButton(name));
 
 async function openSuggestions(state: Schema<'FriendshipState'>) {
   environment.server.on('GET /friend-suggestions', { items: [{ user, mutualFriendCount: 3 }] });
@@ -60,4 +61,21 @@ it('unfriends after a confirmation', async () => {
 
   await findButton('Add friend, Leo Brandt');
   expect(environment.server.getRequests('DELETE /friends/{userId}')).toHaveLength(1);
+});
+
+it('unfriends the user of the confirmation after the row was recycled for another', async () => {
+  const otherUser = buildUser({ displayName: 'Ana Silva' });
+  const removalRoute = `DELETE /friends/${user.id}`;
+  environment.server.on(removalRoute, { userId: user.id, state: 'none' });
+  await openSuggestions('friends');
+  await pressButton('Friends, Leo Brandt');
+  environment.server.on('GET /friend-suggestions', {
+    items: [{ user: otherUser, mutualFriendCount: 1 }],
+  });
+  invalidateFriends();
+  await screen.findByText('Ana Silva', { includeHiddenElements: true });
+
+  await pressButton('Unfriend');
+
+  await waitFor(() => expect(environment.server.getRequests(removalRoute)).toHaveLength(1));
 });

@@ -1,13 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 
 const user = buildUser();
 let environment: Environment;
-
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(async () => {
   environment = await createEnvironment();
@@ -21,7 +20,7 @@ beforeEach(async () => {
 it('removes a declined request', async () => {
   environment.server.on('DELETE /friend-requests/{userId}', { userId: user.id, state: 'none' });
 
-  pressButton('Decline, Leo Brandt');
+  await pressButton('Decline, Leo Brandt');
 
   expect(await screen.findByText('No requests waiting')).toBeOnTheScreen();
 });
@@ -29,7 +28,7 @@ it('removes a declined request', async () => {
 it('says that a request was withdrawn before it was accepted', async () => {
   environment.server.on('PUT /friends/{userId}', failWith(409, 'friendRequestMissing'));
 
-  pressButton('Accept, Leo Brandt');
+  await pressButton('Accept, Leo Brandt');
 
   expect(await screen.findByText('That request was withdrawn.')).toBeOnTheScreen();
   expect(await screen.findByText('No requests waiting')).toBeOnTheScreen();

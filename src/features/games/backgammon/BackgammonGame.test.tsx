@@ -1,13 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { dropResponse } from '../../../../test/fakeServer';
-import {
-  buildGame,
-  buildNextTurn,
-  emitGame,
-  pressButton,
-  renderGame,
-} from '../../../../test/gameBuilders';
+import { buildGame, buildNextTurn, emitGame, renderGame } from '../../../../test/gameBuilders';
+import { pressButton } from '../../../../test/pressButton';
 
 const moveRoute = 'POST /games/{gameId}/moves';
 const buildSide = (counts) => Array.from({ length: 26 }, (_, index) => counts[index] ?? 0);

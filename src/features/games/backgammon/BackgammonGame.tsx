@@ -7,7 +7,7 @@ import { getFirstName } from '../../../shared/format/users';
 import { GameTable } from '../components/GameTable';
 import type { PlayerDetails } from '../components/PlayerBar';
 import { useMove } from '../hooks/useGameCommands';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 import { BoardMarkers } from './BoardMarkers';
 import { BoardSurface } from './BoardSurface';
 import { BoardTargets } from './BoardTargets';

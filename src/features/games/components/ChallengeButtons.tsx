@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../../shared/components/Button';
 import { useCommand } from '../hooks/useGameCommands';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 
 interface ChallengeButtonsProps extends Pick<ButtonProps, 'size'> {
   game: Game;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Tag } from '../../../shared/components/Tag';
 import { formatCountdown } from '../../../shared/format/time';
 import { useSecondsLeft } from '../hooks/useSecondsLeft';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 
 export function ChallengeExpiry({ game, isShort = false }: { game: Game; isShort?: boolean }) {
   const { t } = useTranslation('games');

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
@@ -6,20 +5,20 @@ import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
 import { QueryView } from '../../../shared/components/states/QueryView';
 import { Text } from '../../../shared/components/Text';
 import { Avatar } from '../../../shared/components/users/Avatar';
+import { ProfileLink } from '../../../shared/components/users/ProfileLink';
 import { getFirstName } from '../../../shared/format/users';
 import { useChallenge } from '../hooks/useGameCommands';
 import { useOpponent } from '../hooks/useGameQueries';
-import { gameTypes } from '../services/gameService';
+import { useReplaceWithGame } from '../hooks/useReplaceWithGame';
+import { gameTypes } from '../services/gamesApi';
 import { GameTypeCard, GameTypeSkeleton } from './GameTypeCard';
 
 /** The choice of game for a challenge that began on a friend's profile or thread. */
 export function FriendChallenge({ opponentId }: { opponentId: string }) {
   const { t } = useTranslation('games');
-  const navigation = useNavigation();
+  const replaceWithGame = useReplaceWithGame();
   const query = useOpponent(opponentId);
-  const challenge = useChallenge((gameId) =>
-    navigation.dispatch(StackActions.replace('Game', { gameId })),
-  );
+  const challenge = useChallenge(replaceWithGame);
 
   return (
     <QueryView query={query} skeleton={<GameTypeSkeleton />}>
@@ -29,7 +28,9 @@ export function FriendChallenge({ opponentId }: { opponentId: string }) {
         return (
           <ScrollContent className="gap-3">
             <View className="flex-row items-center gap-3.5 py-3">
-              <Avatar user={opponent} size={56} />
+              <ProfileLink user={opponent}>
+                <Avatar user={opponent} size={56} />
+              </ProfileLink>
               <View className="flex-1">
                 <Text role="heading" variant="title" numberOfLines={1}>
                   {title}

@@ -10,7 +10,7 @@ import { useAccountId } from '../../../shared/session/sessionStore';
 import { colors } from '../../../shared/theme/tokens';
 import { useFriends } from '../../friends/hooks/useFriends';
 import { useChallenge } from '../hooks/useGameCommands';
-import type { GameType } from '../services/gameService';
+import type { GameType } from '../services/gamesApi';
 import { openGame } from '../services/openGame';
 
 export function FriendPickerSheet({ type }: { type: GameType }) {
@@ -18,6 +18,12 @@ export function FriendPickerSheet({ type }: { type: GameType }) {
   const friends = useFriends(useAccountId());
   const challenge = useChallenge(openGame);
   const pendingId = challenge.isPending ? challenge.variables.opponentId : undefined;
+
+  function challengeFriend(opponentId: string) {
+    if (!challenge.isPending) {
+      challenge.mutate({ type, opponentId });
+    }
+  }
 
   return (
     <Sheet isTall title={t('friends.title')} subtitle={t(`names.${type}`)}>
@@ -31,7 +37,7 @@ export function FriendPickerSheet({ type }: { type: GameType }) {
             user={friend}
             subtitle={`@${friend.username}`}
             avatarSize={44}
-            onPress={() => challenge.mutate({ type, opponentId: friend.id })}
+            onPress={() => challengeFriend(friend.id)}
             trailing={
               friend.id === pendingId && (
                 <View aria-hidden>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../../shared/theme/tokens';
 import { DieShape } from '../backgammon/Dice';
-import type { GameType } from '../services/gameService';
+import type { GameType } from '../services/gamesApi';
 import { BallShape } from '../shootout/BallShape';
 import { PieceShape } from './PieceShape';
 

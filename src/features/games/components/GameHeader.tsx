@@ -10,7 +10,7 @@ import { Text } from '../../../shared/components/Text';
 import { getFirstName } from '../../../shared/format/users';
 import { useIsOnline } from '../../../shared/offline/useIsOnline';
 import { useCommand } from '../hooks/useGameCommands';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 
 function RulesSheet({ game }: { game: Game }) {
   const { t } = useTranslation('games');

@@ -7,7 +7,7 @@ import { Text } from '../../../shared/components/Text';
 import { formatRelativeTime } from '../../../shared/format/time';
 import { getDisplayName, getFirstName } from '../../../shared/format/users';
 import type { ColorName } from '../../../shared/theme/tokens';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 import { openGame } from '../services/openGame';
 import { ChallengeButtons } from './ChallengeButtons';
 import { ChallengeExpiry } from './ChallengeExpiry';

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useBottomInset } from '../../../shared/components/layout/bottomInset';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 import { PlayerBar, type PlayerDetails } from './PlayerBar';
 import { ResultPanel } from './ResultPanel';
 

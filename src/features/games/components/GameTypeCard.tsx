@@ -6,7 +6,7 @@ import { Glow } from '../../../shared/components/Glow';
 import { Skeleton, SkeletonGroup } from '../../../shared/components/states/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import type { ColorName } from '../../../shared/theme/tokens';
-import { type GameType, gameTypes } from '../services/gameService';
+import { type GameType, gameTypes } from '../services/gamesApi';
 import { GameArt } from './GameArt';
 
 const glowColors: Record<GameType, ColorName> = {
@@ -32,7 +32,7 @@ export function GameTypeCard({ type, children }: { type: GameType; children: Rea
           </Text>
         </View>
       </View>
-      <View className="flex-row gap-2.5">{children}</View>
+      <View className="flex-row flex-wrap gap-2.5">{children}</View>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { QueryView } from '../../../shared/components/states/QueryView';
 import { Text } from '../../../shared/components/Text';
 import { useJoinQueue } from '../hooks/useGameCommands';
 import { useLobby } from '../hooks/useGameQueries';
-import { gameTypes } from '../services/gameService';
+import { gameTypes } from '../services/gamesApi';
 import { FriendPickerSheet } from './FriendPickerSheet';
 import { ActiveGameRow, ChallengeCard, ResultRow } from './GameRows';
 import { GameTypeCard, GameTypeSkeleton } from './GameTypeCard';

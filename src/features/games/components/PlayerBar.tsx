@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Schema } from '../../../shared/api/schema';
 import { Text } from '../../../shared/components/Text';
 import { UserRow } from '../../../shared/components/users/UserRow';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 import { TurnClock } from './TurnClock';
 
 /** What one game type shows about a player. */

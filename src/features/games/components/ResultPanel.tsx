@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -13,16 +12,15 @@ import { Text } from '../../../shared/components/Text';
 import { getFirstName } from '../../../shared/format/users';
 import { useChallenge } from '../hooks/useGameCommands';
 import { useLobby } from '../hooks/useGameQueries';
-import type { Game } from '../services/gameService';
+import { useReplaceWithGame } from '../hooks/useReplaceWithGame';
+import type { Game } from '../services/gamesApi';
 import { BackToGamesButton } from './BackToGamesButton';
 import { outcomeStyles } from './outcomeStyles';
 
 function ResultActions({ game }: { game: Game }) {
   const { t } = useTranslation('games');
-  const navigation = useNavigation();
-  const rematch = useChallenge((gameId) =>
-    navigation.dispatch(StackActions.replace('Game', { gameId })),
-  );
+  const replaceWithGame = useReplaceWithGame();
+  const rematch = useChallenge(replaceWithGame);
   const opponent = game.opponent.user;
   const isOffered = useLobby().data?.challenges.some(
     (other) =>

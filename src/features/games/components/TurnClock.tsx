@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../../shared/components/Text';
 import { colors } from '../../../shared/theme/tokens';
 import { useSecondsLeft } from '../hooks/useSecondsLeft';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 
 const size = 44;
 const ring = { cx: size / 2, cy: size / 2, r: 20, strokeWidth: 3.5, fill: 'none' };

@@ -3,7 +3,7 @@ import type { Schema } from '../../../shared/api/schema';
 import { GameTable } from '../components/GameTable';
 import { Piece } from '../components/PieceShape';
 import { useMove } from '../hooks/useGameCommands';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 import { Grid } from './Grid';
 
 export function FourInARowGame({ game, board }: { game: Game; board: Schema<'FourInARowBoard'> }) {

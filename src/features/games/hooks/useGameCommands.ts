@@ -12,7 +12,7 @@ import {
   leaveQueue,
   playMove,
   sendCommand,
-} from '../services/gameService';
+} from '../services/gamesApi';
 import { openGame } from '../services/openGame';
 
 function handleFailure(error: unknown): void {

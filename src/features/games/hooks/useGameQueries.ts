@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSocketStore } from '../../../shared/realtime/socket';
 import { gameKeys } from '../services/gameCache';
-import { getGame, getLobby, getOpponent } from '../services/gameService';
+import { getGame, getLobby, getOpponent } from '../services/gamesApi';
 
 const fallbackPollIntervalMs = 3000;
 

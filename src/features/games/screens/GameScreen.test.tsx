@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../../../test/createDeferred';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
 import {
@@ -6,9 +7,11 @@ import {
   buildGame,
   buildNextTurn,
   emitGame,
-  pressButton,
   renderGame,
 } from '../../../../test/gameBuilders';
+import { pressButton } from '../../../../test/pressButton';
+import { getCurrentRoute } from '../../../../test/renderApp';
+import { queryClient } from '../../../shared/api/queryClient';
 import { synchronizeServerClock } from '../../../shared/realtime/serverClock';
 
 const moveRoute = 'POST /games/{gameId}/moves';
@@ -108,4 +111,18 @@ it('replaces the board while the device is offline', async () => {
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Column 1: empty' })).toBeNull();
+});
+
+it('stays on Home if the user leaves before a rematch is created', async () => {
+  const response = createDeferred();
+  const rematch = buildGame({ state: 'waiting', board: undefined });
+  environment.server.on('POST /games', () => response.promise);
+  await renderGame(environment, buildEndedGame(game, 'won', 'completed'));
+  await pressButton('Rematch');
+  await pressButton('Back');
+
+  response.resolve(rematch);
+
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(getCurrentRoute().name).toBe('Feed');
 });

@@ -16,7 +16,7 @@ import { ChallengeView } from '../components/ChallengeView';
 import { GameHeader } from '../components/GameHeader';
 import { FourInARowGame } from '../fourInARow/FourInARowGame';
 import { useGame } from '../hooks/useGameQueries';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 import { ShootoutGame } from '../shootout/ShootoutGame';
 
 function GameSkeleton() {

@@ -1,13 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
-import {
-  buildEndedGame,
-  buildGame,
-  buildLobby,
-  emitGame,
-  pressButton,
-} from '../../../../test/gameBuilders';
+import { buildEndedGame, buildGame, buildLobby, emitGame } from '../../../../test/gameBuilders';
+import { pressButton } from '../../../../test/pressButton';
 import { getCurrentRoute, renderApp } from '../../../../test/renderApp';
 
 const buildQueueEntry = (expiresInMs: number) => ({

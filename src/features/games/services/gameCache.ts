@@ -1,7 +1,7 @@
 import { updateCachedData } from '../../../shared/api/cacheUpdates';
 import { queryClient } from '../../../shared/api/queryClient';
 import type { Schema } from '../../../shared/api/schema';
-import type { Game } from './gameService';
+import type { Game } from './gamesApi';
 
 type Lobby = Schema<'GameLobby'>;
 

@@ -11,7 +11,7 @@ import {
   storeGame,
   storeQueueEntry,
 } from './gameCache';
-import type { Game } from './gameService';
+import type { Game } from './gamesApi';
 import { isGameFocused, isLobbyFocused, openGame } from './openGame';
 
 /** How far `getServerTime` may lag behind the server. */

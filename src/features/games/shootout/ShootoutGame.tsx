@@ -6,7 +6,7 @@ import { Text } from '../../../shared/components/Text';
 import { getFirstName } from '../../../shared/format/users';
 import { GameTable } from '../components/GameTable';
 import { useMove } from '../hooks/useGameCommands';
-import type { Game } from '../services/gameService';
+import type { Game } from '../services/gamesApi';
 import { GoalTargets } from './GoalTargets';
 import { KeeperAndBall } from './KeeperAndBall';
 import { OutcomeBanner } from './OutcomeBanner';

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { getPlatform } from '../../../platform/platform';
 import { createId } from '../../../shared/api/createId';
 import type { Schema } from '../../../shared/api/schema';
-import { redeemGiftCode } from '../services/giftCodeService';
+import { redeemGiftCode } from '../services/giftCodesApi';
 
 /**
  * Redeems a code. Sending the same code again after a failure repeats the request's id, so a

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { persistedQuery } from '../../../shared/offline/queryPersistence';
 import { useAccountId } from '../../../shared/session/sessionStore';
 import { getProfileKey } from '../services/profileCache';
-import { getProfile } from '../services/profileService';
+import { getProfile } from '../services/profileApi';
 
 /** A profile stays mounted under other screens, so it loads only while it has the focus. */
 export function useProfile(userId: string) {

@@ -4,7 +4,7 @@ import type { Schema } from '../../../shared/api/schema';
 import type { LocalPhoto } from '../../../shared/media/photo';
 import { uploadPhoto } from '../../../shared/media/uploads';
 import { setAccount } from '../../../shared/session/session';
-import { updateProfile } from '../services/profileService';
+import { updateProfile } from '../services/profileApi';
 
 interface ProfileUpdate extends Omit<Schema<'ProfileUpdateRequest'>, 'avatarId'> {
   photo?: LocalPhoto;

@@ -1,7 +1,7 @@
 import { noop } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccountId } from '../../../shared/session/sessionStore';
-import { recordVisit } from '../services/profileService';
+import { recordVisit } from '../services/profileApi';
 
 /** Records one visit to another user's profile. A failure is of no concern to the visitor. */
 export function useVisitRecording(userId: string): void {

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { queryClient } from '../../../shared/api/queryClient';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
 import { invalidateOwnProfile } from '../services/profileCache';
-import { listVisits, markVisitsSeen } from '../services/profileService';
+import { listVisits, markVisitsSeen } from '../services/profileApi';
 
 const visitsKey = ['visits'];
 

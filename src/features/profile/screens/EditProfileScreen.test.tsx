@@ -1,13 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
+import { pressButton } from '../../../../test/pressButton';
 import { getCurrentRoute, navigateTo, renderApp } from '../../../../test/renderApp';
 
 const updateRoute = 'PUT /me/profile';
 let environment: Environment;
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function saveProfile() {
   await pressButton('Save');

@@ -80,6 +80,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('mood')}
       />
       <FormTextField
@@ -89,6 +90,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         placeholder={t('edit.moodPlaceholder')}
         maxLength={fieldLimits.mood.max}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('about')}
       />
       <FormTextField

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
+import { pressButton } from '../../../../test/pressButton';
 import { buildProfile } from '../../../../test/profileBuilders';
 import { getCurrentRoute, renderApp } from '../../../../test/renderApp';
 import type { Schema } from '../../../shared/api/schema';
@@ -12,8 +13,6 @@ const user = buildUser({ rankTier: 9 });
 let environment: Environment;
 
 const getOwnUser = () => buildUser({ id: environment.account.id });
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openProfile(profile: Schema<'Profile'>) {
   environment.server.on(profileRoute, profile);

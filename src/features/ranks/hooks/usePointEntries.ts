@@ -1,5 +1,5 @@
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
-import { listPointEntries } from '../services/rankService';
+import { listPointEntries } from '../services/ranksApi';
 
 export const pointEntriesKey = ['pointEntries'];
 

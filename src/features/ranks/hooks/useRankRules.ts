@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { persistedQuery } from '../../../shared/offline/queryPersistence';
-import { getRankRules } from '../services/rankService';
+import { getRankRules } from '../services/ranksApi';
 
 export function useRankRules() {
   return useQuery({

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { listTrophies } from '../services/rankService';
+import { listTrophies } from '../services/ranksApi';
 
 export const trophiesKey = ['trophies'];
 

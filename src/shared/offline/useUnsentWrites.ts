@@ -1,5 +1,5 @@
-import { useQueuedWrites } from '../../../shared/offline/useQueuedWrites';
-import type { WriteType } from '../../../shared/offline/writeType';
+import { useQueuedWrites } from './useQueuedWrites';
+import type { WriteType } from './writeType';
 
 /** The queued writes that `sentItems` does not hold yet, newest first. */
 export function useUnsentWrites<Payload>(

@@ -1,5 +1,5 @@
-import { formatRelativeTime } from '../../../shared/format/time';
-import { useNow } from '../../../shared/hooks/useNow';
+import { formatRelativeTime } from '../format/time';
+import { useNow } from './useNow';
 
 const updateIntervalMs = 60_000;
 

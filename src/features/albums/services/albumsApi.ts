@@ -1,26 +1,8 @@
-import { removePagedItem, updateCachedData } from '../../../shared/api/cacheUpdates';
 import { api } from '../../../shared/api/client';
-import { queryClient } from '../../../shared/api/queryClient';
 import type { Schema } from '../../../shared/api/schema';
+import { addCachedAlbum, removeCachedAlbum, updateCachedAlbum } from './albumCache';
 
 export type Album = Schema<'Album'>;
-
-export const albumKeys = {
-  lists: ['albums', 'lists'],
-  album: (albumId: string) => ['albums', 'album', albumId],
-};
-
-function invalidateAlbumLists(): void {
-  void queryClient.invalidateQueries({ queryKey: albumKeys.lists });
-}
-
-function updateCachedAlbum(albumId: string, getChanges: (album: Album) => Partial<Album>): void {
-  updateCachedData<Album>(albumKeys.album(albumId), (album) => ({
-    ...album,
-    ...getChanges(album),
-  }));
-  invalidateAlbumLists();
-}
 
 export function listAlbums(userId: string, cursor: string | undefined, signal: AbortSignal) {
   return api.get('/users/{userId}/albums', { path: { userId }, query: { cursor }, signal });
@@ -31,8 +13,7 @@ export function getAlbum(albumId: string, signal: AbortSignal) {
 }
 
 export async function createAlbum(id: string, title: string): Promise<void> {
-  queryClient.setQueryData(albumKeys.album(id), await api.post('/albums', { body: { id, title } }));
-  invalidateAlbumLists();
+  addCachedAlbum(await api.post('/albums', { body: { id, title } }));
 }
 
 export async function renameAlbum(albumId: string, title: string): Promise<void> {
@@ -42,8 +23,7 @@ export async function renameAlbum(albumId: string, title: string): Promise<void>
 
 export async function deleteAlbum(albumId: string): Promise<void> {
   await api.delete('/albums/{albumId}', { path: { albumId } });
-  removePagedItem(albumKeys.lists, albumId);
-  void queryClient.invalidateQueries({ queryKey: albumKeys.album(albumId), refetchType: 'none' });
+  removeCachedAlbum(albumId);
 }
 
 export async function addAlbumPhoto(albumId: string, image: Schema<'Image'>): Promise<void> {

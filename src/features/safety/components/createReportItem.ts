@@ -1,0 +1,15 @@
+import type { MenuItem } from '../../../shared/components/sheet/showMenu';
+import { showReportSheet } from './showReportSheet';
+
+/** The menu item that opens the report sheet for `target`. */
+export function createReportItem(
+  label: string,
+  target: Parameters<typeof showReportSheet>[0],
+): MenuItem {
+  return {
+    label,
+    icon: 'flag-outline',
+    isDestructive: true,
+    onPress: () => showReportSheet(target),
+  };
+}
