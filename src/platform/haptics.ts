@@ -1,4 +1,4 @@
-export type HapticEffect = 'light' | 'selection' | 'success' | 'error';
+type HapticEffect = 'light' | 'selection' | 'success' | 'error';
 
 export interface Haptics {
   playEffect: (effect: HapticEffect) => void;

@@ -1,3 +1,5 @@
+import type { ImageSourcePropType } from 'react-native';
+
 export const jpegQualityPercent = 85;
 
 export interface LocalImage {
@@ -19,12 +21,7 @@ export interface ImageResizer {
   resizeImage: (image: LocalImage, maxDimension: number) => Promise<LocalImage>;
 }
 
-export interface ImageSource {
-  uri: string;
-  headers?: Record<string, string>;
-}
-
 export interface PrivateImages {
   /** Resolves with an `<Image source>` for an absolute `url` that needs the bearer `token`. */
-  loadSource: (url: string, token: string) => Promise<ImageSource>;
+  loadSource: (url: string, token: string) => Promise<ImageSourcePropType>;
 }

@@ -4,7 +4,7 @@ import { ProfileSetupScreen } from './screens/ProfileSetupScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SuspensionScreen } from './screens/SuspensionScreen';
 import { VerifyCodeScreen } from './screens/VerifyCodeScreen';
-import type { CodeRequest } from './services/authService';
+import type { CodeRequest } from './services/authApi';
 
 export interface AuthParamList {
   SignIn: undefined;

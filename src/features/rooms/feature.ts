@@ -4,7 +4,7 @@ import { onServerMessage, onUserEvent } from '../../shared/realtime/listeners';
 import { onSessionEnd } from '../../shared/session/session';
 import { CreateRoomScreen } from './screens/CreateRoomScreen';
 import { RoomScreen } from './screens/RoomScreen';
-import { openReminderStore, synchronizeReminders } from './services/reminders';
+import { cancelAllReminders, synchronizeReminders } from './services/reminders';
 import { invalidateRooms } from './services/roomQueries';
 import { stopRoomSession } from './services/roomSession';
 import { useRoomListStore } from './store/roomListStore';
@@ -39,7 +39,7 @@ export const roomsFeature: Feature<RoomsParamList> = {
     onSessionEnd(() => {
       stopRoomSession();
       useRoomListStore.setState(useRoomListStore.getInitialState());
-      return openReminderStore().clear();
+      void cancelAllReminders();
     }),
   ],
 };

@@ -1,6 +1,6 @@
 import type { Feature } from '../../shared/navigation/types';
 import { onUserEvent } from '../../shared/realtime/listeners';
-import type { CodeRequest } from '../auth/services/authService';
+import type { CodeRequest } from '../auth/services/authApi';
 import { BlockedUsersScreen } from './screens/BlockedUsersScreen';
 import { ConfirmDeletionScreen } from './screens/ConfirmDeletionScreen';
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen';

@@ -1,6 +1,6 @@
 import NativeImageResizer from '@bam.tech/react-native-image-resizer';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { imagePicker, imageResizer } from './images';
+import { imagePicker, imageResizer, privateImages } from './images';
 
 jest.mock('@bam.tech/react-native-image-resizer', () => ({ createResizedImage: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
@@ -34,4 +34,10 @@ it('never enlarges an image', async () => {
   createResizedImage.mockResolvedValue(image);
   await imageResizer.resizeImage(image, 2048);
   expect(createResizedImage.mock.lastCall.at(-1)).toMatchObject({ onlyScaleDown: true });
+});
+
+it('puts the token into an array source, the only form whose headers Android sends', async () => {
+  const uri = 'https://server.test/media/a.jpg';
+  const expected = [{ uri, headers: { Authorization: 'Bearer secret' } }];
+  expect(await privateImages.loadSource(uri, 'secret')).toEqual(expected);
 });

@@ -49,6 +49,7 @@ export const imageResizer: ImageResizer = {
 };
 
 export const privateImages: PrivateImages = {
+  // On Android, <Image> sends the headers only if its source is an array.
   loadSource: (url, token) =>
-    Promise.resolve({ uri: url, headers: { Authorization: `Bearer ${token}` } }),
+    Promise.resolve([{ uri: url, headers: { Authorization: `Bearer ${token}` } }]),
 };

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { ImageSource } from '../../platform/images';
+import type { ImageSourcePropType } from 'react-native';
 import { getPlatform } from '../../platform/platform';
 import { resolveServerUrl } from '../api/serverUrl';
 import { useSessionStore } from '../session/sessionStore';
@@ -18,7 +18,7 @@ function getPhotoUri(photo: Photo, size: PhotoSize): string {
 export function usePhotoSource(
   photo: Photo,
   size: PhotoSize,
-): { source: ImageSource | undefined; hasFailed: boolean } {
+): { source: ImageSourcePropType | undefined; hasFailed: boolean } {
   const token = useSessionStore((state) => state.token);
   const uri = getPhotoUri(photo, size);
   const isPrivate = !isLocalPhoto(photo) && photo.isPrivate;

@@ -12,7 +12,7 @@ import { getCountry, getDeviceCountryCode } from '../countries';
 import { getCodeErrorMessage } from '../getCodeErrorMessage';
 import { useRequestCode } from '../hooks/useRequestCode';
 import { detectCountry, getPhoneProblem, parsePhoneNumber } from '../phoneNumber';
-import type { CodeRequest } from '../services/authService';
+import type { CodeRequest } from '../services/authApi';
 import { CountrySheet } from './CountrySheet';
 
 export function PhoneForm({ onCodeSent }: { onCodeSent: (request: CodeRequest) => void }) {

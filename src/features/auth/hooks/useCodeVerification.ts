@@ -5,7 +5,7 @@ import { ApiError, hasErrorCode, isTransientError } from '../../../shared/api/ap
 import { createId } from '../../../shared/api/createId';
 import type { Schema } from '../../../shared/api/schema';
 import { isCodeLocked } from '../getCodeErrorMessage';
-import { type CodeRequest, getDeadline, requestCode, verifyCode } from '../services/authService';
+import { type CodeRequest, getDeadline, requestCode, verifyCode } from '../services/authApi';
 import { codeLength, readCodeInput } from '../smsCode';
 
 export interface CodeVerificationOptions {

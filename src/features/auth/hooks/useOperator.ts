@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { getOperator } from '../services/authService';
+import { getOperator } from '../services/authApi';
 
 export function useOperator() {
   return useQuery({ queryKey: ['operator'], queryFn: getOperator, staleTime: Infinity });

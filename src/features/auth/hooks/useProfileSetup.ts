@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { deleteLocalPhotos, type LocalPhoto } from '../../../shared/media/photo';
 import { uploadPhoto } from '../../../shared/media/uploads';
 import { setAccount } from '../../../shared/session/session';
-import { completeProfileSetup } from '../services/authService';
+import { completeProfileSetup } from '../services/authApi';
 
 interface ProfileSetup {
   username: string;

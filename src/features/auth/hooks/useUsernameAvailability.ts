@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
-import { getUsernameAvailability } from '../services/authService';
+import { getUsernameAvailability } from '../services/authApi';
 import { usernameSchema } from '../username';
 
 export type UsernameStatus = 'unknown' | 'checking' | 'available' | 'taken';

@@ -7,7 +7,7 @@ import { createId } from '../../../shared/api/createId';
 import { fieldLimits } from '../../../shared/api/fieldLimits';
 import { getErrorMessage } from '../../../shared/api/getErrorMessage';
 import { createRoomSchema, getDefaultStartTime, type CreateRoomValues } from '../createRoomForm';
-import { createRoom } from '../services/rooms';
+import { createRoom } from '../services/roomsApi';
 import type { CreateRoomParams } from '../types';
 
 export function useCreateRoomForm({ topicId, ...defaults }: CreateRoomParams = {}) {

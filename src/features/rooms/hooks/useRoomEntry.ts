@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useIsOnline } from '../../../shared/offline/useIsOnline';
 import { roomKeys } from '../services/roomQueries';
-import { getRoom } from '../services/rooms';
+import { getRoom } from '../services/roomsApi';
 import { joinRoom } from '../services/roomSession';
 import { useRoomStore } from '../store/roomStore';
 import { roomRefetchIntervalMs } from './useRooms';

@@ -3,7 +3,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
 import { roomKeys, type RoomFilter } from '../services/roomQueries';
-import { listRooms } from '../services/rooms';
+import { listRooms } from '../services/roomsApi';
 
 export const roomRefetchIntervalMs = 15_000;
 

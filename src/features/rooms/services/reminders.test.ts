@@ -3,7 +3,7 @@ import { failWith } from '../../../../test/fakeServer';
 import { buildRoom } from '../../../../test/rooms';
 import { startServices } from '../../../../test/startServices';
 import { queryClient } from '../../../shared/api/queryClient';
-import { synchronizeReminders, toggleReminder } from './reminders';
+import { cancelAllReminders, synchronizeReminders, toggleReminder } from './reminders';
 import { cacheRoom, roomKeys } from './roomQueries';
 
 const scheduledAt = '2099-03-28T15:30:00Z';
@@ -54,4 +54,11 @@ it("replaces the local notifications with those of the server's reminders", asyn
   server.on('GET /rooms', { items: [buildRoom({ title: 'Derby preview', scheduledAt })] });
   await synchronizeReminders();
   expect(getScheduled()).toMatchObject([{ title: 'Derby preview' }]);
+});
+
+it('cancels also the notifications of a synchronization that is in flight', async () => {
+  const { room, server, getScheduled } = await setUpReminders();
+  server.on('GET /rooms', { items: [room] });
+  await Promise.all([synchronizeReminders(), cancelAllReminders()]);
+  expect(getScheduled()).toEqual([]);
 });

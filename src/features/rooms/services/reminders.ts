@@ -6,12 +6,12 @@ import { showErrorToast, showToast } from '../../../shared/components/toast/toas
 import { requestAlertPermission } from '../../notifications/services/alertPermission';
 import type { Room } from '../types';
 import { updateCachedRoom } from './roomQueries';
-import { listRooms } from './rooms';
+import { listRooms } from './roomsApi';
 
 const enqueue = createTaskQueue();
 
 /** Its keys are the ids of the rooms that have a local notification on this device. */
-export const openReminderStore = () => getPlatform().storage.openStore('roomReminders');
+const openReminderStore = () => getPlatform().storage.openStore('roomReminders');
 
 const getNotificationId = (roomId: string) => `room-due-${roomId}`;
 
@@ -44,6 +44,14 @@ export function synchronizeReminders(): Promise<void> {
     const storedIds = await openReminderStore().getAllKeys();
     const obsoleteIds = storedIds.filter((id) => !rooms.some((room) => room.id === id));
     await Promise.all([...obsoleteIds.map(cancelNotification), ...rooms.map(scheduleNotification)]);
+  });
+}
+
+/** Runs after the pending operations, which could otherwise schedule for a signed-out user. */
+export function cancelAllReminders(): Promise<void> {
+  return enqueue(async () => {
+    const storedIds = await openReminderStore().getAllKeys();
+    await Promise.all(storedIds.map(cancelNotification));
   });
 }
 

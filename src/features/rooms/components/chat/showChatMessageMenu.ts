@@ -1,8 +1,8 @@
 import { t } from 'i18next';
-import { getPlatform } from '../../../../platform/platform';
 import { showMenu } from '../../../../shared/components/sheet/showMenu';
-import { showErrorToast, showToast } from '../../../../shared/components/toast/toastStore';
+import { showErrorToast } from '../../../../shared/components/toast/toastStore';
 import { getDisplayName } from '../../../../shared/format/users';
+import { copyText } from '../../../../shared/sharing/copyText';
 import { showReportSheet } from '../../../safety/components/showReportSheet';
 import { deleteChatMessage } from '../../services/chat';
 import { selectCanModerate, useRoomStore } from '../../store/roomStore';
@@ -14,17 +14,15 @@ export function showChatMessageMenu(roomId: string, { id, author, text }: RoomCh
   const isOwn = author.id === state.ownUserId;
   const canModerateAuthor = selectCanModerate(state) && !isOwn && author.id !== state.room?.host.id;
 
-  function copyMessage() {
-    getPlatform()
-      .clipboard.copyText(text)
-      .then(() => showToast(t('rooms:chat.copied')), showErrorToast);
-  }
-
   showMenu({
     title: getDisplayName(author),
     subtitle: text,
     items: [
-      { label: t('common:actions.copy'), icon: 'copy-outline', onPress: copyMessage },
+      {
+        label: t('common:actions.copy'),
+        icon: 'copy-outline',
+        onPress: () => copyText(text, t('rooms:chat.copied')),
+      },
       !isOwn && {
         label: t('rooms:chat.report'),
         icon: 'flag-outline',

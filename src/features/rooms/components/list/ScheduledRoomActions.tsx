@@ -9,7 +9,7 @@ import { useAccountId } from '../../../../shared/session/sessionStore';
 import { useCommand } from '../../hooks/useCommand';
 import { useOpenRoom } from '../../hooks/useOpenRoom';
 import { toggleReminder } from '../../services/reminders';
-import { deleteRoom, startRoom } from '../../services/rooms';
+import { deleteRoom, startRoom } from '../../services/roomsApi';
 import type { Room } from '../../types';
 
 interface ScheduledRoomActionsProps {

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -41,7 +42,7 @@ function ListenerHeading({ room }: { room: Room }) {
   );
 }
 
-function RosterHeader({ room }: { room: Room }) {
+const RosterHeader = memo(function RosterHeader({ room }: { room: Room }) {
   const isLoaded = useRoomStore((state) => state.roster !== emptyRoster);
   return (
     <View className="gap-4 px-2 pb-1">
@@ -58,7 +59,7 @@ function RosterHeader({ room }: { room: Room }) {
       )}
     </View>
   );
-}
+});
 
 /** The scrolling body of a live room. Each tile subscribes to its own participant. */
 export function RoomRoster({ room }: { room: Room }) {
@@ -70,13 +71,17 @@ export function RoomRoster({ room }: { room: Room }) {
       ),
     ),
   );
+  const renderListener = useCallback(
+    ({ item }: { item: string }) => <ListenerTile roomId={room.id} userId={item} />,
+    [room.id],
+  );
 
   return (
     <FlashList
       data={listenerIds}
       numColumns={listenerColumnCount}
       keyExtractor={(userId) => userId}
-      renderItem={({ item }) => <ListenerTile roomId={room.id} userId={item} />}
+      renderItem={renderListener}
       ListHeaderComponent={<RosterHeader room={room} />}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: listPadding, paddingBottom: 24 }}

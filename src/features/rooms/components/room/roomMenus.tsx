@@ -7,7 +7,7 @@ import { showErrorToast } from '../../../../shared/components/toast/toastStore';
 import { createLinkUrl } from '../../../../shared/navigation/openRoute';
 import { getAccount } from '../../../../shared/session/sessionStore';
 import { showReportSheet } from '../../../safety/components/showReportSheet';
-import { endRoom } from '../../services/rooms';
+import { endRoom } from '../../services/roomsApi';
 import { leaveRoom } from '../../services/roomSession';
 import { selectCanModerate, selectOwnRole, useRoomStore } from '../../store/roomStore';
 import type { Room } from '../../types';
