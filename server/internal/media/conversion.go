@@ -8,10 +8,12 @@ import (
 	"image/color"
 	"image/draw"
 	"image/jpeg"
+	"image/png"
+	"io"
 	"net/http"
-	"slices"
 
 	"github.com/kovidgoyal/imaging"
+	"github.com/kovidgoyal/imaging/webp"
 	"golang.org/x/sync/semaphore"
 
 	"floodlight/internal/api"
@@ -21,13 +23,26 @@ import (
 const (
 	// maxPixelCount admits the photos of 48, 50 and 64 megapixel phone cameras.
 	maxPixelCount = 65_000_000
+	// maxSourceSide admits a panorama. Decoding and resizing allocate much more per row than per pixel.
+	maxSourceSide = 40_000
 	// maxImageSide and maxThumbnailSide bound the longer side of what is stored.
 	maxImageSide     = 2048
 	maxThumbnailSide = 720
 	jpegQuality      = 82
 )
 
-var acceptedContentTypes = []string{"image/jpeg", "image/png", "image/webp"}
+// imageFormat reads one accepted type of file. Its decode function reads a single frame.
+type imageFormat struct {
+	decodeConfig func(io.Reader) (image.Config, error)
+	decode       func(io.Reader) (image.Image, error)
+	readMetadata func(file []byte) metadata
+}
+
+var imageFormats = map[string]imageFormat{
+	"image/jpeg": {jpeg.DecodeConfig, jpeg.Decode, readJPEGMetadata},
+	"image/png":  {png.DecodeConfig, png.Decode, readPNGMetadata},
+	"image/webp": {webp.DecodeConfig, webp.Decode, readWebPMetadata},
+}
 
 // decodedPixels bounds memory: a progressive JPEG takes up to 16 bytes per pixel to decode.
 var decodedPixels = semaphore.NewWeighted(maxPixelCount)
@@ -39,7 +54,13 @@ type convertedImage struct {
 }
 
 func convertImage(ctx context.Context, upload []byte) (convertedImage, error) {
-	pixelCount, err := checkHeader(upload)
+	contentType := http.DetectContentType(upload)
+	format, isAccepted := imageFormats[contentType]
+	if !isAccepted {
+		return convertedImage{}, apierror.New(http.StatusUnsupportedMediaType, api.ErrorCodeImageFormatUnsupported,
+			fmt.Sprintf("file must be a JPEG, PNG or WebP image, but is %s", contentType))
+	}
+	pixelCount, err := checkHeader(format, upload)
 	if err != nil {
 		return convertedImage{}, err
 	}
@@ -48,12 +69,11 @@ func convertImage(ctx context.Context, upload []byte) (convertedImage, error) {
 	}
 	defer decodedPixels.Release(pixelCount)
 
-	// Without GO_IMAGE, the library hands what it cannot decode to an installed ImageMagick.
-	decoded, err := imaging.Decode(bytes.NewReader(upload), imaging.AutoOrientation(true), imaging.Backends(imaging.GO_IMAGE))
+	decoded, err := format.decode(bytes.NewReader(upload))
 	if err != nil {
 		return convertedImage{}, newCorruptImageError(err)
 	}
-	full := flattenImage(shrinkImage(decoded, maxImageSide))
+	full := flattenImage(format.readMetadata(upload).applyTo(shrinkImage(decoded, maxImageSide)))
 	result := convertedImage{width: full.Bounds().Dx(), height: full.Bounds().Dy()}
 	if result.full, err = encodeJPEG(full); err != nil {
 		return convertedImage{}, err
@@ -63,12 +83,8 @@ func convertImage(ctx context.Context, upload []byte) (convertedImage, error) {
 }
 
 // checkHeader returns the pixel count that an upload declares, without decoding its pixels.
-func checkHeader(upload []byte) (int64, error) {
-	if contentType := http.DetectContentType(upload); !slices.Contains(acceptedContentTypes, contentType) {
-		return 0, apierror.New(http.StatusUnsupportedMediaType, api.ErrorCodeImageFormatUnsupported,
-			fmt.Sprintf("file must be a JPEG, PNG or WebP image, but is %s", contentType))
-	}
-	header, _, err := image.DecodeConfig(bytes.NewReader(upload))
+func checkHeader(format imageFormat, upload []byte) (int64, error) {
+	header, err := format.decodeConfig(bytes.NewReader(upload))
 	if err != nil {
 		return 0, newCorruptImageError(err)
 	}
@@ -76,9 +92,9 @@ func checkHeader(upload []byte) (int64, error) {
 	if pixelCount == 0 {
 		return 0, apierror.BadRequest(api.ErrorCodeImageCorrupt, "file has no pixels")
 	}
-	if pixelCount > maxPixelCount {
+	if pixelCount > maxPixelCount || max(header.Width, header.Height) > maxSourceSide {
 		return 0, apierror.BadRequest(api.ErrorCodeImageTooManyPixels,
-			fmt.Sprintf("file has %d × %d pixels; the limit is %d", header.Width, header.Height, maxPixelCount))
+			fmt.Sprintf("file has %d × %d pixels; the limits are %d in total and %d a side", header.Width, header.Height, maxPixelCount, maxSourceSide))
 	}
 	return pixelCount, nil
 }

@@ -101,6 +101,7 @@ func TestUploadRefusalNamesCause(t *testing.T) {
 		{nil, http.StatusUnsupportedMediaType, api.ErrorCodeImageFormatUnsupported},
 		{photo[:len(photo)/2], http.StatusBadRequest, api.ErrorCodeImageCorrupt},
 		{encodePNGDeclaring(t, 20_000, 20_000), http.StatusBadRequest, api.ErrorCodeImageTooManyPixels},
+		{encodePNGDeclaring(t, 1, 60_000_000), http.StatusBadRequest, api.ErrorCodeImageTooManyPixels},
 		{slices.Concat(photo, make([]byte, 10<<20)), http.StatusRequestEntityTooLarge, api.ErrorCodeImageTooLarge},
 	} {
 		user.Upload("/media", testCase.content).RequireError(testCase.expectedStatus, testCase.expectedCode)
@@ -135,16 +136,15 @@ func encodeRotatedPhotoWithLocation(t *testing.T) []byte {
 	var encoded bytes.Buffer
 	require.NoError(t, jpeg.Encode(&encoded, photo, nil))
 
-	exif := []byte("Exif\x00\x00MM\x00\x2a\x00\x00\x00\x08" +
+	exif := "Exif\x00\x00MM\x00\x2a\x00\x00\x00\x08" +
 		"\x00\x02" + // The first directory has two tags.
 		"\x01\x12\x00\x03\x00\x00\x00\x01\x00\x06\x00\x00" + // Orientation: 6.
 		"\x88\x25\x00\x04\x00\x00\x00\x01\x00\x00\x00\x26" + // The GPS directory is at offset 38.
 		"\x00\x00\x00\x00" +
 		"\x00\x01" + // The GPS directory has one tag.
 		"\x00\x01\x00\x02\x00\x00\x00\x02N\x00\x00\x00" + // GPSLatitudeRef: N.
-		"\x00\x00\x00\x00")
-	segment := binary.BigEndian.AppendUint16([]byte{0xff, 0xe1}, uint16(len(exif)+2))
-	return slices.Concat(encoded.Bytes()[:2], segment, exif, encoded.Bytes()[2:])
+		"\x00\x00\x00\x00"
+	return insertJPEGSegment(encoded.Bytes(), exifMarker, exif)
 }
 
 // encodePNGDeclaring returns a one-pixel PNG whose header declares another size.
