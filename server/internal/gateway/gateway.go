@@ -16,6 +16,12 @@ import (
 // timeout is shorter than the app's request timeout, so that the app sees the server's error.
 const timeout = 8 * time.Second
 
+// httpClient follows no redirect: a 301 or 302 would repeat the POST as a GET without its body, and a
+// success would then hide that nothing was sent.
+var httpClient = &http.Client{
+	CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+}
+
 // Client calls one gateway. Token, if set, is sent as a bearer token.
 type Client struct {
 	URL   string
@@ -39,7 +45,7 @@ func (c Client) PostJSON(ctx context.Context, payload any) error {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
 
-	response, err := http.DefaultClient.Do(request)
+	response, err := httpClient.Do(request)
 	if err != nil {
 		// The text of a url.Error holds the URL, which can hold a secret.
 		if urlError, ok := errors.AsType[*url.Error](err); ok {

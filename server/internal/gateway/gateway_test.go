@@ -31,6 +31,16 @@ func TestPostJSONFailsOnErrorStatus(t *testing.T) {
 	assert.ErrorContains(t, gateway.Client{URL: server.URL}.PostJSON(t.Context(), nil), "status 404")
 }
 
+func TestPostJSONFailsOnRedirect(t *testing.T) {
+	routes := http.NewServeMux()
+	routes.Handle("/old", http.RedirectHandler("/new", http.StatusMovedPermanently))
+	routes.HandleFunc("/new", func(http.ResponseWriter, *http.Request) {})
+	server := httptest.NewServer(routes)
+	defer server.Close()
+
+	assert.ErrorContains(t, gateway.Client{URL: server.URL + "/old"}.PostJSON(t.Context(), nil), "status 301")
+}
+
 func TestPostJSONErrorOmitsURL(t *testing.T) {
 	server := httptest.NewServer(http.NotFoundHandler())
 	server.Close()

@@ -8,8 +8,10 @@ package pubsub
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"log/slog"
+	"net/url"
 	"sync"
 	"time"
 
@@ -49,6 +51,10 @@ type Bus struct {
 // OpenRedis returns a client that connects on first use and respects context timeouts.
 func OpenRedis(redisURL string) (*redis.Client, error) {
 	options, err := redis.ParseURL(redisURL)
+	if _, isMalformed := errors.AsType[*url.Error](err); isMalformed {
+		// The text of a url.Error holds the URL, with its password.
+		return nil, errors.New("REDIS_URL is not a URL; percent-encode special characters in its password")
+	}
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}

@@ -11,6 +11,9 @@ import (
 	"floodlight/internal/httpserver"
 )
 
+// maxEchoedLength bounds the client's text that a failure repeats, and so the size of a full queue.
+const maxEchoedLength = 200
+
 type messageHandler func(ctx context.Context, connection *Connection, encoded []byte) error
 
 // messageHeader holds the fields by which a message is dispatched and a failure is attributed.
@@ -25,7 +28,7 @@ func HandleMessage[Message any](hub *Hub, messageType string, handle func(ctx co
 	hub.messageHandlers[messageType] = func(ctx context.Context, connection *Connection, encoded []byte) error {
 		var message Message
 		if err := json.Unmarshal(encoded, &message); err != nil {
-			return apierror.BadRequest(api.ErrorCodeInvalidRequest, err.Error())
+			return newDecodingError(err)
 		}
 		if err := httpserver.CheckInput(&message); err != nil {
 			return err
@@ -42,7 +45,7 @@ func (h *Hub) dispatchMessage(connection *Connection, encoded []byte) {
 	if err := h.runHandler(ctx, connection, encoded, &header); err != nil {
 		failure := api.FailureMessage{
 			Type:        api.FailureMessageTypeFailure,
-			MessageType: header.Type,
+			MessageType: fmt.Sprintf("%.*s", maxEchoedLength, header.Type),
 			Error:       httpserver.ClassifyError(ctx, "socket message "+header.Type, err).Body,
 		}
 		if header.Channel != nil && header.Channel.Kind.Valid() {
@@ -59,13 +62,17 @@ func (h *Hub) runHandler(ctx context.Context, connection *Connection, encoded []
 		}
 	}()
 	if err := json.Unmarshal(encoded, header); err != nil {
-		return apierror.BadRequest(api.ErrorCodeInvalidRequest, err.Error())
+		return newDecodingError(err)
 	}
 	handle, isKnown := h.messageHandlers[header.Type]
 	if !isKnown {
 		return apierror.InvalidField("type", "is not a client message type")
 	}
 	return handle(ctx, connection, encoded)
+}
+
+func newDecodingError(cause error) *apierror.Error {
+	return apierror.BadRequest(api.ErrorCodeInvalidRequest, fmt.Sprintf("%.*s", maxEchoedLength, cause.Error()))
 }
 
 func answerPing(_ context.Context, connection *Connection, _ api.PingMessage) error {

@@ -131,6 +131,16 @@ func TestMalformedMessageIsRefusedOnOpenSocket(t *testing.T) {
 	}
 }
 
+func TestFailureRepeatsLittleOfLongMessage(t *testing.T) {
+	t.Parallel()
+	socket := testserver.Start(t).CreateUser().Connect()
+
+	socket.Send(map[string]string{"type": strings.Repeat("x", 60_000)})
+
+	failure := testserver.ReadMessage[api.FailureMessage](socket, api.FailureMessageTypeFailure)
+	assert.Len(t, failure.MessageType, 200)
+}
+
 func TestOversizedFrameDisconnectsOnlyItsSender(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
