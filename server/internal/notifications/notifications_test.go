@@ -96,6 +96,22 @@ func TestBlockHidesEarlierNotification(t *testing.T) {
 	assert.Zero(t, f.getUnreadCount())
 }
 
+func TestBlockWithdrawsThirdUsersQuoteInBlockedUsersTopic(t *testing.T) {
+	f := startFixture(t)
+	blocked := f.CreateUser()
+	for _, topic := range []api.Topic{blocked.CreateTopic("hidden"), f.recipient.CreateTopic("visible")} {
+		quoted := f.recipient.CreateReply(topic.ID, "Offside")
+		quote := api.CreateReplyRequest{ID: uuid.New(), Body: "It was not", QuotedReplyID: &quoted.ID}
+		f.actor.Post("/topics/"+topic.ID.String()+"/replies", quote).RequireSuccess()
+	}
+
+	f.recipient.Block(blocked)
+
+	actual := f.recipient.ListNotifications(api.NotificationTypeQuote)
+	require.Len(t, actual, 1)
+	assert.Equal(t, "Leo quoted you in On visible", actual[0].Title)
+}
+
 func TestPagesOfSimultaneousNotificationsNeitherRepeatNorSkip(t *testing.T) {
 	f := startFixture(t)
 	for _, preview := range []string{"1", "2", "3"} {

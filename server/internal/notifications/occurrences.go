@@ -91,9 +91,15 @@ func DeleteByRoute(ctx context.Context, tx *database.Tx, targetRoute string, rec
 	return deleteOccurrences(ctx, tx, `user_id = ANY($2) AND split_part(target_route, '?', 1) = $1`, targetRoute, recipientIDs)
 }
 
-// DeleteBetweenUsers withdraws the occurrences that either user caused for the other.
+// DeleteBetweenUsers withdraws the occurrences that either user caused for the other, and those that
+// name the other's topic, in which a third user quoted them.
 func DeleteBetweenUsers(ctx context.Context, tx *database.Tx, firstID, secondID uuid.UUID) error {
-	return deleteOccurrences(ctx, tx, `(actor_id = $1 AND user_id = $2 OR actor_id = $2 AND user_id = $1)`, firstID, secondID)
+	if err := deleteOccurrences(ctx, tx, `(actor_id = $1 AND user_id = $2 OR actor_id = $2 AND user_id = $1)`, firstID, secondID); err != nil {
+		return err
+	}
+	return deleteOccurrences(ctx, tx, `user_id IN ($1, $2) AND type = $3
+		AND (SELECT author_id FROM topics WHERE topics.id = target_id AND author_id <> user_id) IN ($1, $2)`,
+		firstID, secondID, api.NotificationTypeQuote)
 }
 
 // DeleteUserData deletes a user's notifications and settings, and the occurrences that they caused.
