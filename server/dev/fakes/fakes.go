@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"slices"
 	"sync"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 
@@ -62,10 +63,19 @@ func (s *SmsSender) ListSent(phone string) []auth.Sms {
 // PushSender implements notifications.PushSender.
 type PushSender struct {
 	outbox[notifications.Push]
+	// IsHanging makes every send wait until its context ends.
+	IsHanging atomic.Bool
+	// HasHung is set by the first send that waits.
+	HasHung atomic.Bool
 }
 
 // SendPush implements notifications.PushSender.
-func (s *PushSender) SendPush(_ context.Context, push notifications.Push) error {
+func (s *PushSender) SendPush(ctx context.Context, push notifications.Push) error {
+	if s.IsHanging.Load() {
+		s.HasHung.Store(true)
+		<-ctx.Done()
+		return ctx.Err()
+	}
 	return s.addItem(push)
 }
 

@@ -16,6 +16,7 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"floodlight/internal/app"
 	"floodlight/internal/pubsub"
 )
 
@@ -97,16 +98,22 @@ func CheckRedis(ctx context.Context, redisURL string) error {
 	return nil
 }
 
-// DeleteRedisKeys deletes the task queue of the deployment with the given REDIS_PREFIX.
+// DeleteRedisKeys deletes the task queues of the deployment with the given REDIS_PREFIX.
 func DeleteRedisKeys(ctx context.Context, redisURL, prefix string) error {
 	client, err := pubsub.OpenRedis(redisURL)
 	if err != nil {
 		return err
 	}
 	defer client.Close()
-	keys, err := client.Keys(ctx, "asynq:{"+prefix+"}:*").Result()
-	if err == nil && len(keys) > 0 {
-		err = client.Del(ctx, keys...).Err()
+	queues := []string{prefix, prefix + app.OutboundQueueSuffix}
+	for _, queue := range queues {
+		keys, err := client.Keys(ctx, "asynq:{"+queue+"}:*").Result()
+		if err == nil && len(keys) > 0 {
+			err = client.Del(ctx, keys...).Err()
+		}
+		if err != nil {
+			return err
+		}
 	}
-	return errors.Join(err, client.SRem(ctx, "asynq:queues", prefix).Err())
+	return client.SRem(ctx, "asynq:queues", queues).Err()
 }

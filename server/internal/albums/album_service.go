@@ -38,14 +38,7 @@ func (s *Service) ListAlbums(ctx context.Context, viewerID, ownerID uuid.UUID, r
 
 // GetAlbum returns an album with its photos, or a 404 if it is deleted or hidden from viewerID.
 func (s *Service) GetAlbum(ctx context.Context, viewerID, albumID uuid.UUID) (api.Album, error) {
-	album, err := findAlbum(ctx, s.db, viewerID, albumID)
-	if err != nil {
-		return api.Album{}, fmt.Errorf("load album %s: %w", albumID, err)
-	}
-	if album == nil {
-		return api.Album{}, apierror.NotFound("album")
-	}
-	return *album, nil
+	return getAlbum(ctx, s.db, viewerID, albumID)
 }
 
 // CreateAlbum creates an empty album. A repeat returns the first album.

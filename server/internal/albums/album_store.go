@@ -35,8 +35,8 @@ func listAlbums(ctx context.Context, q database.Querier, ownerID uuid.UUID, requ
 		ownerID)
 }
 
-func findAlbum(ctx context.Context, q database.Querier, viewerID, albumID uuid.UUID) (*api.Album, error) {
-	return database.FindRow[api.Album](ctx, q, `
+func getAlbum(ctx context.Context, q database.Querier, viewerID, albumID uuid.UUID) (api.Album, error) {
+	return database.GetRow[api.Album](ctx, q, "album", `
 		SELECT id, title, created_at,
 			(SELECT summary FROM user_summaries WHERE id = owner_id) AS owner,
 			coalesce((SELECT json_agg(`+photoImage+` ORDER BY position) `+albumPhotos+`), '[]') AS photos

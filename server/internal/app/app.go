@@ -30,6 +30,9 @@ import (
 // requestDrainTimeout leaves background tasks the rest of a 10 s termination grace period.
 const requestDrainTimeout = 5 * time.Second
 
+// OutboundQueueSuffix follows REDIS_PREFIX in the name of the second task queue.
+const OutboundQueueSuffix = ":outbound"
+
 // Dependencies are what differs between production, development and tests.
 type Dependencies struct {
 	Clock     clockwork.Clock
@@ -45,12 +48,15 @@ type App struct {
 	DB      *database.DB
 	Auth    *auth.Service
 
-	config          config.Config
-	dependencies    Dependencies
-	redis           *redis.Client
-	bus             *pubsub.Bus
-	hub             *realtime.Hub
-	jobs            *jobs.Runner
+	config       config.Config
+	dependencies Dependencies
+	redis        *redis.Client
+	bus          *pubsub.Bus
+	hub          *realtime.Hub
+	jobs         *jobs.Runner
+	// outboundJobs call the push gateway and the media store. They have their own queue and workers,
+	// so that a service that hangs delays no deadline.
+	outboundJobs    *jobs.Runner
 	backgroundTasks []func(ctx context.Context) error
 }
 
@@ -80,11 +86,11 @@ func (a *App) buildRouter() (http.Handler, error) {
 	})
 	a.hub = realtime.NewHub(a.DB, a.bus, a.Auth.Authenticate)
 	a.jobs = jobs.NewRunner(a.DB, a.redis, a.config.RedisPrefix, a.config.JobPollInterval)
-	a.Auth.RegisterJobs(a.jobs)
-	a.hub.RegisterJobs(a.jobs)
+	a.outboundJobs = jobs.NewRunner(a.DB, a.redis, a.config.RedisPrefix+OutboundQueueSuffix, a.config.JobPollInterval)
 	a.addBackgroundTask(a.bus.Run)
 	a.addBackgroundTask(a.hub.Run)
 	a.addBackgroundTask(a.jobs.Run)
+	a.addBackgroundTask(a.outboundJobs.Run)
 
 	handlers, err := a.buildHandlers()
 	if err != nil {

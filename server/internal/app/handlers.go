@@ -1,94 +1,67 @@
 package app
 
 import (
+	"floodlight/internal/albums"
 	"floodlight/internal/auth"
+	"floodlight/internal/blocking"
+	"floodlight/internal/feed"
+	"floodlight/internal/forum"
+	"floodlight/internal/friends"
+	"floodlight/internal/games"
+	"floodlight/internal/giftcodes"
+	"floodlight/internal/leaderboard"
 	"floodlight/internal/media"
+	"floodlight/internal/messages"
+	"floodlight/internal/moderation"
 	"floodlight/internal/notifications"
+	"floodlight/internal/profiles"
+	"floodlight/internal/rooms"
+	"floodlight/internal/search"
+	"floodlight/internal/trophies"
 	"floodlight/internal/users"
 )
 
 // Embedded types need distinct names, and every package calls its own Handler.
 type (
+	albumsHandler        = albums.Handler
 	authHandler          = auth.Handler
-	usersHandler         = users.Handler
+	blockingHandler      = blocking.Handler
+	feedHandler          = feed.Handler
+	forumHandler         = forum.Handler
+	friendsHandler       = friends.Handler
+	gamesHandler         = games.Handler
+	giftCodesHandler     = giftcodes.Handler
+	leaderboardHandler   = leaderboard.Handler
 	mediaHandler         = media.Handler
+	messagesHandler      = messages.Handler
+	moderationHandler    = moderation.Handler
 	notificationsHandler = notifications.Handler
+	profilesHandler      = profiles.Handler
+	roomsHandler         = rooms.Handler
+	searchHandler        = search.Handler
+	trophiesHandler      = trophies.Handler
+	usersHandler         = users.Handler
 )
 
 // handlers implements api.StrictServerInterface with the methods of every feature's handler.
 type handlers struct {
 	*instanceHandler
-	*authHandler
-	*usersHandler
-	*mediaHandler
-	*notificationsHandler
-	*forumHandler
-	*searchHandler
-	*messagesHandler
-	*roomsHandler
-	*friendsHandler
-	*feedHandler
 	*albumsHandler
-	*profilesHandler
-	*trophiesHandler
-	*leaderboardHandler
-	*giftCodesHandler
-	*gamesHandler
+	*authHandler
 	*blockingHandler
+	*feedHandler
+	*forumHandler
+	*friendsHandler
+	*gamesHandler
+	*giftCodesHandler
+	*leaderboardHandler
+	*mediaHandler
+	*messagesHandler
 	*moderationHandler
-}
-
-func (a *App) buildHandlers() (*handlers, error) {
-	mediaHandler, err := a.buildMedia()
-	if err != nil {
-		return nil, err
-	}
-	roomsHandler, err := a.buildRooms()
-	if err != nil {
-		return nil, err
-	}
-	return &handlers{
-		instanceHandler:      &instanceHandler{db: a.DB, contactEmail: a.config.ContactEmail},
-		authHandler:          auth.NewHandler(a.Auth),
-		usersHandler:         a.buildUsers(),
-		mediaHandler:         mediaHandler,
-		notificationsHandler: a.buildNotifications(),
-		forumHandler:         a.buildForum(),
-		searchHandler:        a.buildSearch(),
-		messagesHandler:      a.buildMessages(),
-		roomsHandler:         roomsHandler,
-		friendsHandler:       a.buildFriends(),
-		feedHandler:          a.buildFeed(),
-		albumsHandler:        a.buildAlbums(),
-		profilesHandler:      a.buildProfiles(),
-		trophiesHandler:      a.buildTrophies(),
-		leaderboardHandler:   a.buildLeaderboard(),
-		giftCodesHandler:     a.buildGiftCodes(),
-		gamesHandler:         a.buildGames(),
-		blockingHandler:      a.buildBlocking(),
-		moderationHandler:    a.buildModeration(),
-	}, nil
-}
-
-func (a *App) buildUsers() *usersHandler {
-	service := users.NewService(a.DB)
-	service.RegisterEvents(a.hub)
-	return users.NewHandler(service)
-}
-
-func (a *App) buildMedia() (*mediaHandler, error) {
-	storage, err := media.OpenStorage(a.config)
-	if err != nil {
-		return nil, err
-	}
-	service := media.NewService(a.DB, storage)
-	service.RegisterJobs(a.jobs)
-	return media.NewHandler(service), nil
-}
-
-func (a *App) buildNotifications() *notificationsHandler {
-	service := notifications.NewService(a.DB, a.dependencies.PushSender)
-	service.RegisterEvents(a.hub)
-	service.RegisterJobs(a.jobs)
-	return notifications.NewHandler(service)
+	*notificationsHandler
+	*profilesHandler
+	*roomsHandler
+	*searchHandler
+	*trophiesHandler
+	*usersHandler
 }

@@ -2,12 +2,10 @@ package feed
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 
 	"floodlight/internal/api"
-	"floodlight/internal/apierror"
 	"floodlight/internal/database"
 )
 
@@ -32,26 +30,15 @@ func buildPostRoute(postID uuid.UUID) string {
 }
 
 func getPostItem(ctx context.Context, q database.Querier, viewerID, postID uuid.UUID) (api.FeedItem, error) {
-	return queryVisiblePost[api.FeedItem](ctx, q, postItemQuery, viewerID, postID)
+	return database.GetRow[api.FeedItem](ctx, q, "post", postItemQuery, postID, viewerID)
 }
 
 func getVisiblePost(ctx context.Context, q database.Querier, viewerID, postID uuid.UUID) (photoPost, error) {
-	return queryVisiblePost[photoPost](ctx, q, `SELECT `+postColumns+visiblePost, viewerID, postID)
+	return database.GetRow[photoPost](ctx, q, "post", `SELECT `+postColumns+visiblePost, postID, viewerID)
 }
 
 func lockVisiblePost(ctx context.Context, tx *database.Tx, viewerID, postID uuid.UUID) (photoPost, error) {
-	return queryVisiblePost[photoPost](ctx, tx, `SELECT `+postColumns+visiblePost+` FOR NO KEY UPDATE`, viewerID, postID)
-}
-
-func queryVisiblePost[Row any](ctx context.Context, q database.Querier, query string, viewerID, postID uuid.UUID) (Row, error) {
-	row, err := database.FindRow[Row](ctx, q, query, postID, viewerID)
-	if err != nil {
-		return *new(Row), fmt.Errorf("load post %s: %w", postID, err)
-	}
-	if row == nil {
-		return *new(Row), apierror.NotFound("post")
-	}
-	return *row, nil
+	return database.GetRow[photoPost](ctx, tx, "post", `SELECT `+postColumns+visiblePost+` FOR NO KEY UPDATE`, postID, viewerID)
 }
 
 // insertPost reports false if the id exists.

@@ -98,6 +98,6 @@ func addToTopicCount(ctx context.Context, tx *database.Tx, categoryID uuid.UUID,
 }
 
 func checkCategoryExists(ctx context.Context, q database.Querier, categoryID uuid.UUID) error {
-	_, err := findRequiredRow[struct{ ID uuid.UUID }](ctx, q, "category", `SELECT id FROM categories WHERE id = $1`, categoryID)
+	_, err := database.GetValue[uuid.UUID](ctx, q, "category", `SELECT id FROM categories WHERE id = $1`, categoryID)
 	return err
 }

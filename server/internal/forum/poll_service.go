@@ -11,12 +11,13 @@ import (
 	"floodlight/internal/apierror"
 	"floodlight/internal/database"
 	"floodlight/internal/trophies"
+	"floodlight/internal/users"
 )
 
 // Vote sets or replaces the voter's vote in a topic's poll. Repeating the stored vote succeeds even
 // after the poll has closed, because a request is replayed when its response was lost.
 func (s *Service) Vote(ctx context.Context, voterID, topicID uuid.UUID, optionIDs []uuid.UUID) (api.Poll, error) {
-	return runAsUser(ctx, s.db, voterID, func(tx *database.Tx) (api.Poll, error) {
+	return users.RunAsUserForResult(ctx, s.db, voterID, func(tx *database.Tx) (api.Poll, error) {
 		if _, err := lockTopic(ctx, tx, voterID, topicID); err != nil {
 			return api.Poll{}, err
 		}

@@ -19,9 +19,8 @@ const pollObject = `json_build_object(
 	'ownOptionIds', coalesce((SELECT option_ids FROM poll_votes WHERE poll_id = polls.id AND user_id = $1), '{}'))`
 
 func getPoll(ctx context.Context, q database.Querier, viewerID, topicID uuid.UUID) (api.Poll, error) {
-	row, err := findRequiredRow[struct{ Poll api.Poll }](ctx, q, "poll",
+	return database.GetValue[api.Poll](ctx, q, "poll",
 		`SELECT `+pollObject+` AS poll FROM polls WHERE topic_id = $2`, viewerID, topicID)
-	return row.Poll, err
 }
 
 func insertPoll(ctx context.Context, tx *database.Tx, topicID uuid.UUID, definition api.PollDefinition) error {

@@ -107,9 +107,9 @@ func describeIDConflict(err error, kind postKind, id uuid.UUID) error {
 
 // checkAuthor refuses a change to another user's post. It accepts the author's removed post.
 func checkAuthor(ctx context.Context, tx *database.Tx, kind postKind, userID, postID uuid.UUID) error {
-	post, err := findRequiredRow[struct{ AuthorID uuid.UUID }](ctx, tx, string(kind.postType),
+	authorID, err := database.GetValue[uuid.UUID](ctx, tx, string(kind.postType),
 		`SELECT author_id FROM `+kind.table+` WHERE id = $2 AND (author_id = $1 OR `+kind.isVisible+`)`, userID, postID)
-	if err == nil && post.AuthorID != userID {
+	if err == nil && authorID != userID {
 		return apierror.Forbidden(fmt.Sprintf("only the author can change a %s", kind.postType))
 	}
 	return err

@@ -54,7 +54,7 @@ func (s *Service) CreateReply(ctx context.Context, authorID, topicID uuid.UUID, 
 	if request.QuotedReplyID != nil && request.QuotesTopic != nil && *request.QuotesTopic {
 		return api.Reply{}, apierror.InvalidField("quotesTopic", "cannot be combined with quotedReplyId")
 	}
-	return runAsUser(ctx, s.db, authorID, func(tx *database.Tx) (api.Reply, error) {
+	return users.RunAsUserForResult(ctx, s.db, authorID, func(tx *database.Tx) (api.Reply, error) {
 		topic, err := lockReplyTarget(ctx, tx, authorID, topicID, request.ID)
 		if err != nil {
 			return api.Reply{}, err
@@ -131,7 +131,7 @@ func notifyUser(ctx context.Context, tx *database.Tx, recipientID uuid.UUID, not
 
 // UpdateReply edits the author's reply. An unchanged body does not mark it as edited.
 func (s *Service) UpdateReply(ctx context.Context, authorID, replyID uuid.UUID, body string) (api.Reply, error) {
-	return runAsUser(ctx, s.db, authorID, func(tx *database.Tx) (api.Reply, error) {
+	return users.RunAsUserForResult(ctx, s.db, authorID, func(tx *database.Tx) (api.Reply, error) {
 		if err := checkAuthor(ctx, tx, replyPosts, authorID, replyID); err != nil {
 			return api.Reply{}, err
 		}

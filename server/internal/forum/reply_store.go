@@ -48,7 +48,7 @@ type replyTarget struct {
 }
 
 func lockReplyTarget(ctx context.Context, tx *database.Tx, viewerID, topicID, replyID uuid.UUID) (replyTarget, error) {
-	return findRequiredRow[replyTarget](ctx, tx, "topic", `
+	return database.GetRow[replyTarget](ctx, tx, "topic", `
 		SELECT `+topicHeaderColumns+`,
 			coalesce((SELECT is_muted FROM topic_readers WHERE user_id = topics.author_id AND topic_id = $2), false) AS is_muted_by_author,
 			(SELECT author_id FROM replies WHERE id = $3) AS stored_reply_author_id
@@ -56,7 +56,7 @@ func lockReplyTarget(ctx context.Context, tx *database.Tx, viewerID, topicID, re
 }
 
 func getReply(ctx context.Context, q database.Querier, viewerID, replyID uuid.UUID) (api.Reply, error) {
-	return findRequiredRow[api.Reply](ctx, q, "reply",
+	return database.GetRow[api.Reply](ctx, q, "reply",
 		`SELECT `+replyColumns+` FROM replies WHERE id = $2 AND `+replyPosts.isVisible, viewerID, replyID)
 }
 
@@ -81,14 +81,13 @@ func listRepliesBySequence(ctx context.Context, q database.Querier, viewerID, to
 }
 
 func countRepliesAfter(ctx context.Context, q database.Querier, viewerID, topicID uuid.UUID, sequence int) (int, error) {
-	row, err := findRequiredRow[api.NewReplyCount](ctx, q, "topic", `
+	return database.GetValue[int](ctx, q, "topic", `
 		SELECT (
 			SELECT count(*) FROM (
 				SELECT FROM replies WHERE topic_id = $2 AND sequence > $3 AND author_id <> $1 AND `+isReplyVisible+` ORDER BY sequence LIMIT $4
 			) AS visible
 		) AS count
 		FROM topics WHERE id = $2 AND `+isTopicVisible, viewerID, topicID, sequence, maxNewReplyCount)
-	return row.Count, err
 }
 
 // insertReply appends a reply to a locked topic. An author who had read every reply has then read

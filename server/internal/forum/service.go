@@ -5,16 +5,7 @@
 // unless the query is paged.
 package forum
 
-import (
-	"context"
-	"fmt"
-
-	"github.com/google/uuid"
-
-	"floodlight/internal/apierror"
-	"floodlight/internal/database"
-	"floodlight/internal/users"
-)
+import "floodlight/internal/database"
 
 // hiddenUserIDs selects the users whom a block hides from the viewer $1.
 const hiddenUserIDs = `(SELECT hidden_id FROM blocked_pairs WHERE viewer_id = $1)`
@@ -27,26 +18,4 @@ type Service struct {
 // NewService returns a Service.
 func NewService(db *database.DB) *Service {
 	return &Service{db: db}
-}
-
-// runAsUser is users.RunAsUser for work that has a result.
-func runAsUser[Result any](ctx context.Context, db *database.DB, actorID uuid.UUID, work func(tx *database.Tx) (Result, error)) (Result, error) {
-	var result Result
-	err := users.RunAsUser(ctx, db, actorID, func(tx *database.Tx) (err error) {
-		result, err = work(tx)
-		return err
-	})
-	return result, err
-}
-
-// findRequiredRow returns the query's row, or the 404 for resource.
-func findRequiredRow[Row any](ctx context.Context, q database.Querier, resource, sql string, arguments ...any) (Row, error) {
-	row, err := database.FindRow[Row](ctx, q, sql, arguments...)
-	if err != nil {
-		return *new(Row), fmt.Errorf("load a %s: %w", resource, err)
-	}
-	if row == nil {
-		return *new(Row), apierror.NotFound(resource)
-	}
-	return *row, nil
 }

@@ -26,7 +26,7 @@ func (s *Service) ListTopics(ctx context.Context, viewerID, categoryID uuid.UUID
 
 // CreateTopic opens a topic. A replay returns the stored one.
 func (s *Service) CreateTopic(ctx context.Context, authorID uuid.UUID, request api.CreateTopicRequest) (api.Topic, error) {
-	return runAsUser(ctx, s.db, authorID, func(tx *database.Tx) (api.Topic, error) {
+	return users.RunAsUserForResult(ctx, s.db, authorID, func(tx *database.Tx) (api.Topic, error) {
 		storedAuthorID, err := database.FindValue[uuid.UUID](ctx, tx, `SELECT author_id FROM topics WHERE id = $1`, request.ID)
 		if err != nil {
 			return api.Topic{}, err
@@ -70,7 +70,7 @@ func openTopic(ctx context.Context, tx *database.Tx, authorID uuid.UUID, request
 
 // UpdateTopic edits the author's topic. A request that changes nothing does not mark it as edited.
 func (s *Service) UpdateTopic(ctx context.Context, authorID, topicID uuid.UUID, request api.UpdateTopicRequest) (api.Topic, error) {
-	return runAsUser(ctx, s.db, authorID, func(tx *database.Tx) (api.Topic, error) {
+	return users.RunAsUserForResult(ctx, s.db, authorID, func(tx *database.Tx) (api.Topic, error) {
 		if err := checkAuthor(ctx, tx, topicPosts, authorID, topicID); err != nil {
 			return api.Topic{}, err
 		}

@@ -27,15 +27,15 @@ type topicHeader struct {
 }
 
 func getTopicHeader(ctx context.Context, q database.Querier, viewerID, topicID uuid.UUID) (topicHeader, error) {
-	return findRequiredRow[topicHeader](ctx, q, "topic", topicHeaderQuery, viewerID, topicID)
+	return database.GetRow[topicHeader](ctx, q, "topic", topicHeaderQuery, viewerID, topicID)
 }
 
 func lockTopic(ctx context.Context, tx *database.Tx, viewerID, topicID uuid.UUID) (topicHeader, error) {
-	return findRequiredRow[topicHeader](ctx, tx, "topic", topicHeaderQuery+` FOR NO KEY UPDATE`, viewerID, topicID)
+	return database.GetRow[topicHeader](ctx, tx, "topic", topicHeaderQuery+` FOR NO KEY UPDATE`, viewerID, topicID)
 }
 
 func getTopic(ctx context.Context, q database.Querier, viewerID, topicID uuid.UUID) (api.Topic, error) {
-	return findRequiredRow[api.Topic](ctx, q, "topic", `
+	return database.GetRow[api.Topic](ctx, q, "topic", `
 		SELECT id, category_id, title, body, upvotes, reply_count, last_sequence, last_reply_at, edited_at, created_at,
 			last_read_sequence, coalesce(is_muted, false) AS is_muted,
 			(SELECT name FROM categories WHERE id = category_id) AS category_name,

@@ -11,6 +11,7 @@ import (
 	"floodlight/internal/leaderboard"
 	"floodlight/internal/points"
 	"floodlight/internal/trophies"
+	"floodlight/internal/users"
 )
 
 const (
@@ -28,8 +29,8 @@ type lockedPost struct {
 
 // SetUpvote gives or withdraws the voter's upvote. A repeat changes nothing.
 func (s *Service) SetUpvote(ctx context.Context, voterID uuid.UUID, kind postKind, postID uuid.UUID, isUpvoted bool) (api.UpvoteState, error) {
-	return runAsUser(ctx, s.db, voterID, func(tx *database.Tx) (api.UpvoteState, error) {
-		post, err := findRequiredRow[lockedPost](ctx, tx, string(kind.postType),
+	return users.RunAsUserForResult(ctx, s.db, voterID, func(tx *database.Tx) (api.UpvoteState, error) {
+		post, err := database.GetRow[lockedPost](ctx, tx, string(kind.postType),
 			`SELECT id, author_id, upvotes FROM `+kind.table+` WHERE id = $2 AND `+kind.isVisible+` FOR NO KEY UPDATE`, voterID, postID)
 		if err != nil {
 			return api.UpvoteState{}, err

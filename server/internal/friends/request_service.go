@@ -74,13 +74,7 @@ func (s *Service) changeFriendship(ctx context.Context, actorID, otherID uuid.UU
 		return api.Friendship{}, apierror.InvalidField("userId", "is the caller's own id")
 	}
 	result := api.Friendship{UserID: otherID}
-	err := database.RunTransaction(ctx, s.db, func(tx *database.Tx) error {
-		if err := users.LockUsers(ctx, tx, actorID, otherID); err != nil {
-			return err
-		}
-		if _, err := users.GetVisibleUser(ctx, tx, actorID, otherID); err != nil {
-			return err
-		}
+	err := users.RunWithVisibleUser(ctx, s.db, actorID, otherID, func(tx *database.Tx) error {
 		current, err := listFriendships(ctx, tx, actorID, []uuid.UUID{otherID})
 		if err != nil {
 			return err

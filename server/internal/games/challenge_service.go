@@ -19,13 +19,7 @@ func (s *Service) CreateChallenge(ctx context.Context, actorID uuid.UUID, reques
 		return api.Game{}, apierror.InvalidField("opponentId", "must be another user")
 	}
 	var gameID uuid.UUID
-	err := database.RunTransaction(ctx, s.db, func(tx *database.Tx) (err error) {
-		if err := users.LockUsers(ctx, tx, actorID, request.OpponentID); err != nil {
-			return err
-		}
-		if _, err := users.GetVisibleUser(ctx, tx, actorID, request.OpponentID); err != nil {
-			return err
-		}
+	err := users.RunWithVisibleUser(ctx, s.db, actorID, request.OpponentID, func(tx *database.Tx) (err error) {
 		gameID, err = openChallenge(ctx, tx, actorID, request)
 		return err
 	})

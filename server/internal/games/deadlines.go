@@ -15,7 +15,7 @@ const maxDuePassCount = 256
 // RegisterJobs schedules the deadlines of challenges, turns and queue entries.
 func (s *Service) RegisterJobs(runner *jobs.Runner) {
 	runner.HandleDue("games:deadline", `SELECT id FROM games WHERE deadline <= $1`, s.applyDeadline)
-	runner.HandleDue("games:queue-expiry", `SELECT user_id FROM game_queue_entries WHERE expires_at <= $1`, s.expireQueueEntry)
+	runner.HandleDue("games:queueExpiry", `SELECT user_id FROM game_queue_entries WHERE expires_at <= $1`, s.expireQueueEntry)
 }
 
 // RunPassTimers applies forced passes until ctx is cancelled. The deadline job alone would add up to

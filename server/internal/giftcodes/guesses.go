@@ -21,10 +21,7 @@ const (
 
 // RegisterJobs registers the deletion of expired guesses.
 func (s *Service) RegisterJobs(runner *jobs.Runner) {
-	runner.HandlePeriodic("giftCodeGuesses:prune", guessLifetime, func(ctx context.Context) error {
-		_, err := s.db.Exec(ctx, `DELETE FROM gift_code_guesses WHERE expires_at <= $1`, s.db.Now())
-		return err
-	})
+	runner.HandlePruning("gift_code_guesses", "expires_at", 0, guessLifetime)
 }
 
 // checkGuessLimit refuses every code, valid or not, while the user has maxGuessCount recent guesses.

@@ -19,26 +19,23 @@ import (
 const photoPreview = "Sent a photo"
 
 // SendMessage stores a message and notifies its recipient. A repeat returns the stored message.
-func (s *Service) SendMessage(ctx context.Context, senderID, recipientID uuid.UUID, request api.SendMessageRequest) (message api.Message, err error) {
+func (s *Service) SendMessage(ctx context.Context, senderID, recipientID uuid.UUID, request api.SendMessageRequest) (api.Message, error) {
 	if err := checkContent(request.Text, request.ImageID != nil); err != nil {
-		return message, err
+		return api.Message{}, err
 	}
-	err = users.RunAsUser(ctx, s.db, senderID, func(tx *database.Tx) error {
+	return users.RunAsUserForResult(ctx, s.db, senderID, func(tx *database.Tx) (api.Message, error) {
 		stored, err := findMessage(ctx, tx, request.ID)
 		if err != nil {
-			return err
+			return api.Message{}, err
 		}
 		if stored != nil && stored.SenderID == senderID {
-			message = *stored
-			return nil
+			return *stored, nil
 		}
 		if err := createMessage(ctx, tx, senderID, recipientID, request); err != nil {
-			return err
+			return api.Message{}, err
 		}
-		message, err = getMessage(ctx, tx, request.ID)
-		return err
+		return getMessage(ctx, tx, request.ID)
 	})
-	return message, err
 }
 
 func createMessage(ctx context.Context, tx *database.Tx, senderID, recipientID uuid.UUID, request api.SendMessageRequest) error {
@@ -107,22 +104,20 @@ func (s *Service) DeleteMessage(ctx context.Context, senderID, messageID uuid.UU
 }
 
 // changeOwnMessage runs change in a transaction and returns the message as change left it.
-func (s *Service) changeOwnMessage(ctx context.Context, senderID, messageID uuid.UUID, change func(*database.Tx, api.Message) error) (changed api.Message, err error) {
-	err = users.RunAsUser(ctx, s.db, senderID, func(tx *database.Tx) error {
+func (s *Service) changeOwnMessage(ctx context.Context, senderID, messageID uuid.UUID, change func(*database.Tx, api.Message) error) (api.Message, error) {
+	return users.RunAsUserForResult(ctx, s.db, senderID, func(tx *database.Tx) (api.Message, error) {
 		message, err := findMessage(ctx, tx, messageID)
 		if err != nil {
-			return err
+			return api.Message{}, err
 		}
 		if message == nil || message.SenderID != senderID {
-			return apierror.NotFound("message")
+			return api.Message{}, apierror.NotFound("message")
 		}
 		if err := change(tx, *message); err != nil {
-			return err
+			return api.Message{}, err
 		}
-		changed, err = getMessage(ctx, tx, messageID)
-		return err
+		return getMessage(ctx, tx, messageID)
 	})
-	return changed, err
 }
 
 func checkContent(text string, hasImage bool) error {

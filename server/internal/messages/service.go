@@ -29,8 +29,8 @@ func NewService(db *database.DB) *Service {
 	return &Service{db: db}
 }
 
-// RegisterRealtime registers the loaders of the message events and the relay of typing messages.
-func (s *Service) RegisterRealtime(hub *realtime.Hub) {
+// RegisterEvents registers the loaders of the message events and the relay of typing messages.
+func (s *Service) RegisterEvents(hub *realtime.Hub) {
 	realtime.HandleEvent(hub, eventMessageChanged, s.loadMessageEvent)
 	realtime.HandleEvent(hub, eventConversationChanged, s.loadConversationEvent)
 	realtime.HandleMessage(hub, string(api.TypingMessageTypeConversationTyping),

@@ -40,10 +40,7 @@ func (s *Service) RegisterJobs(runner *jobs.Runner) {
 	if s.pushSender != nil {
 		runner.HandleDue("push:send", `SELECT id FROM notifications WHERE push_due_at <= $1 ORDER BY push_due_at`, s.deliverPush)
 	}
-	runner.HandlePeriodic("notifications:prune", time.Hour, func(ctx context.Context) error {
-		_, err := s.db.Exec(ctx, `DELETE FROM notifications WHERE updated_at < $1`, s.db.Now().Add(-retention))
-		return err
-	})
+	runner.HandlePruning("notifications", "updated_at", retention, time.Hour)
 }
 
 // ListNotifications returns a page of the user's notifications, newest first.

@@ -17,13 +17,7 @@ func (s *Service) RecordVisit(ctx context.Context, visitorID, profileID uuid.UUI
 	if visitorID == profileID {
 		return nil
 	}
-	return database.RunTransaction(ctx, s.db, func(tx *database.Tx) error {
-		if err := users.LockUsers(ctx, tx, visitorID, profileID); err != nil {
-			return err
-		}
-		if _, err := users.GetVisibleUser(ctx, tx, visitorID, profileID); err != nil {
-			return err
-		}
+	return users.RunWithVisibleUser(ctx, s.db, visitorID, profileID, func(tx *database.Tx) error {
 		_, err := tx.Exec(ctx, `
 			INSERT INTO profile_visits (profile_id, visitor_id, last_visited_at) VALUES ($1, $2, $3)
 			ON CONFLICT (visitor_id, profile_id) DO UPDATE SET last_visited_at = $3, is_new = true`,

@@ -44,10 +44,7 @@ func HandleEvent[Event any](hub *Hub, eventType string, load func(ctx context.Co
 
 // RegisterJobs schedules the deletion of events that are past retention.
 func (h *Hub) RegisterJobs(runner *jobs.Runner) {
-	runner.HandlePeriodic("events:prune", time.Hour, func(ctx context.Context) error {
-		_, err := h.db.Exec(ctx, `DELETE FROM user_events WHERE created_at < $1`, h.db.Now().Add(-eventRetention))
-		return err
-	})
+	runner.HandlePruning("user_events", "created_at", eventRetention, 10*time.Minute)
 }
 
 // planResumption decides whether a client that last saw requestedID can be sent every later event.

@@ -74,7 +74,7 @@ func checkSchedule(scheduledAt *time.Time, now time.Time) error {
 
 // GetRoom returns a room that the viewer can see.
 func (s *Service) GetRoom(ctx context.Context, viewerID, roomID uuid.UUID) (api.Room, error) {
-	return GetVisibleRoom(ctx, s.db, viewerID, roomID, s.db.Now())
+	return database.GetRow[api.Room](ctx, s.db, "room", getRoomQuery, roomID, viewerID, s.db.Now())
 }
 
 // StartRoom makes the host's scheduled room live.

@@ -3,7 +3,6 @@ package rooms
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -43,18 +42,6 @@ func formatRoomColumns(viewer string) string {
 }
 
 var getRoomQuery = `SELECT ` + formatRoomColumns("$2") + ` FROM rooms WHERE id = $1 AND ` + formatVisibleCondition("$2", "$3")
-
-// GetVisibleRoom returns the room as viewerID sees it at now, or a 404.
-func GetVisibleRoom(ctx context.Context, q database.Querier, viewerID, roomID uuid.UUID, now time.Time) (api.Room, error) {
-	room, err := database.FindRow[api.Room](ctx, q, getRoomQuery, roomID, viewerID, now)
-	if err != nil {
-		return api.Room{}, fmt.Errorf("load room %s: %w", roomID, err)
-	}
-	if room == nil {
-		return api.Room{}, errRoomNotFound
-	}
-	return *room, nil
-}
 
 func listRooms(ctx context.Context, db *database.DB, viewerID uuid.UUID, params api.ListRoomsParams) (pagination.Page[api.Room], error) {
 	filter := formatVisibleCondition("$4", "$5") + `

@@ -22,6 +22,30 @@ func RunAsUser(ctx context.Context, db *database.DB, actorID uuid.UUID, work fun
 	})
 }
 
+// RunAsUserForResult is RunAsUser for work that has a result.
+func RunAsUserForResult[Result any](ctx context.Context, db *database.DB, actorID uuid.UUID, work func(tx *database.Tx) (Result, error)) (Result, error) {
+	var result Result
+	err := RunAsUser(ctx, db, actorID, func(tx *database.Tx) (err error) {
+		result, err = work(tx)
+		return err
+	})
+	return result, err
+}
+
+// RunWithVisibleUser is RunAsUser for work that also locks another user, so that neither a block nor
+// that user's deletion can commit meanwhile. It returns a 404 unless the actor can see that user.
+func RunWithVisibleUser(ctx context.Context, db *database.DB, actorID, otherID uuid.UUID, work func(tx *database.Tx) error) error {
+	return database.RunTransaction(ctx, db, func(tx *database.Tx) error {
+		if err := LockUsers(ctx, tx, actorID, otherID); err != nil {
+			return err
+		}
+		if _, err := GetVisibleUser(ctx, tx, actorID, otherID); err != nil {
+			return err
+		}
+		return work(tx)
+	})
+}
+
 // LockUsers locks the rows of the actor and the others in id order, and checks that the actor is
 // still active. It must be the transaction's first lock.
 func LockUsers(ctx context.Context, tx *database.Tx, actorID uuid.UUID, otherIDs ...uuid.UUID) error {
@@ -56,16 +80,9 @@ func RunSteps(ctx context.Context, tx *database.Tx, userID uuid.UUID, steps ...f
 // GetVisibleUser returns userID's summary, or a 404 if that user is deleted, has no profile yet, or
 // is hidden from viewerID by a block.
 func GetVisibleUser(ctx context.Context, q database.Querier, viewerID, userID uuid.UUID) (api.UserSummary, error) {
-	summary, err := database.FindValue[api.UserSummary](ctx, q, `
+	return database.GetValue[api.UserSummary](ctx, q, "user", `
 		SELECT summary FROM users JOIN user_summaries USING (id)
 		WHERE id = $2 AND username IS NOT NULL
 			AND NOT EXISTS (SELECT FROM blocked_pairs WHERE viewer_id = $1 AND hidden_id = $2)`,
 		viewerID, userID)
-	if err != nil {
-		return api.UserSummary{}, fmt.Errorf("load user %s: %w", userID, err)
-	}
-	if summary == nil {
-		return api.UserSummary{}, apierror.NotFound("user")
-	}
-	return *summary, nil
 }

@@ -77,6 +77,9 @@ func (s *Service) GetUsernameAvailability(ctx context.Context, userID uuid.UUID,
 // earliest and closest matches.
 func (s *Service) SearchUsers(ctx context.Context, viewerID uuid.UUID, query string, limit int) ([]api.UserSummary, error) {
 	query = strings.Join(strings.Fields(strings.TrimPrefix(query, "@")), " ")
+	if query == "" {
+		return []api.UserSummary{}, nil
+	}
 	return database.QueryValues[api.UserSummary](ctx, s.db, `
 		SELECT (SELECT summary FROM user_summaries WHERE id = users.id)
 		FROM users

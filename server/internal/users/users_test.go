@@ -76,6 +76,14 @@ func TestSearchTreatsWildcardsAsText(t *testing.T) {
 	assert.Equal(t, []string{"loyal"}, searchUsernames(server.CreateUser(), "%"))
 }
 
+func TestSearchForLoneAtSignFindsNobody(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	server.CreateUser()
+
+	assert.Empty(t, searchUsernames(server.CreateUser(), "@"))
+}
+
 func TestSearchHidesUserWhoBlockedViewer(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
