@@ -85,6 +85,23 @@ test('messages queued offline survive a restart and arrive once each, in order',
     .toEqual(['Are you on the coach?', '1', 'image', '3', '4']);
 });
 
+test('a message deleted while the app is closed leaves the device at its next start', async ({
+  openApp,
+}) => {
+  const [maya, leo] = await Promise.all([createUser('Maya Okafor'), createUser('Leo Brandt')]);
+  const message = await postMessage(maya, leo, 'The door code is 4821');
+  const { page } = await openApp(leo, { route: getThreadRoute(maya) });
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(readStorage).toContain(message.text);
+  await expect.poll(readStorage).toContain('userStream/lastEventId');
+  await page.goto('about:blank');
+  await maya.api.delete('/messages/{messageId}', { path: { messageId: message.id } });
+
+  await page.goto('/');
+
+  await expect.poll(readStorage).not.toContain(message.text);
+});
+
 test('a message whose responses are lost arrives once after Retry', async ({ openApp }) => {
   const [maya, leo] = await Promise.all([createUser(), createUser()]);
   // With no socket, no event confirms the message in place of its response.

@@ -4,7 +4,7 @@ import type { Schema } from '../../src/shared/api/schema';
 import { openTab } from './fixtures';
 import type { ApiUser } from './users';
 
-export async function getCategoryId({ api }: ApiUser, name: string): Promise<string> {
+async function getCategoryId({ api }: ApiUser, name: string): Promise<string> {
   const category = (await api.get('/categories')).items.find((item) => item.name === name);
   if (!category) {
     throw new Error(`No category has the name "${name}".`);

@@ -78,7 +78,7 @@ export function createTopicSchema(storedPoll?: Poll) {
     );
 }
 
-export function toPollDefinition(poll: PollValues): Schema<'PollDefinition'> {
+function toPollDefinition(poll: PollValues): Schema<'PollDefinition'> {
   return {
     mode: poll.mode,
     options: poll.options.map(({ text }) => toSingleLine(text)),

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createEnvironment, type Environment } from '../../../test/environment';
 import { failWith } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/pressButton';
 import { getCurrentRoute, navigateTo, renderApp } from '../../../test/renderApp';
 import type { Schema } from '../../shared/api/schema';
 
@@ -19,8 +20,6 @@ const readRoute = 'PUT /notifications/{id}/read';
 let environment: Environment;
 
 const getAlerts = () => [...environment.platform.notifications.displayed.values()];
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 function receiveNotification(overrides = {}, isMuted = false) {
   return environment.socket.emitEvent({

@@ -5,6 +5,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { showMenu } from '../../../shared/components/sheet/showMenu';
 import { UserRow } from '../../../shared/components/users/UserRow';
+import { useCloseScreen } from '../../../shared/navigation/useCloseScreen';
 import { useOpenProfile } from '../../../shared/navigation/useOpenProfile';
 import { showReportSheet } from '../../safety/components/showReportSheet';
 import { confirmBlock } from '../../safety/services/confirmBlock';
@@ -13,6 +14,7 @@ import { useIsPeerTyping } from '../store/typingStore';
 export function ThreadHeader({ peer }: { peer: Schema<'UserSummary'> }) {
   const { t } = useTranslation(['messages', 'common']);
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const openProfile = useOpenProfile();
   const isTyping = useIsPeerTyping(peer.id);
 
@@ -26,7 +28,7 @@ export function ThreadHeader({ peer }: { peer: Schema<'UserSummary'> }) {
 
   async function blockPeer() {
     if (await confirmBlock(peer)) {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -3,6 +3,7 @@ import { buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { dropResponse, failWith } from '../../../../test/fakeServer';
 import { buildConversation, buildMessage } from '../../../../test/messageBuilders';
+import { pressButton } from '../../../../test/pressButton';
 import { getCurrentRoute, renderApp } from '../../../../test/renderApp';
 import type { Schema } from '../../../shared/api/schema';
 
@@ -15,8 +16,6 @@ let environment: Environment;
 const buildOwnMessage = (overrides = {}) =>
   buildMessage({ senderId: environment.account.id, ...overrides });
 const getInput = () => screen.getByLabelText('Message');
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openThread(messages: Schema<'Message'>[] = []) {
   environment.server.on('GET /conversations/{userId}/messages', { items: messages });

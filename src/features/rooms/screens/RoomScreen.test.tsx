@@ -1,10 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/builders';
 import { failWith } from '../../../../test/fakeServer';
+import { pressButton } from '../../../../test/pressButton';
 import { getCurrentRoute, renderApp } from '../../../../test/renderApp';
 import { buildParticipant, createRoomEnvironment } from '../../../../test/rooms';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openRoom(environment, others = []) {
   await renderApp(environment, { route: `/rooms/${environment.room.id}` });

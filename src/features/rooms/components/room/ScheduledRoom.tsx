@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../shared/components/Card';
 import { DetailHeader } from '../../../../shared/components/layout/DetailHeader';
@@ -6,6 +5,7 @@ import { Screen } from '../../../../shared/components/layout/Screen';
 import { ScrollContent } from '../../../../shared/components/layout/ScrollContent';
 import { EmptyState } from '../../../../shared/components/states/EmptyState';
 import { OfflineNotice } from '../../../../shared/components/states/OfflineState';
+import { useCloseScreen } from '../../../../shared/navigation/useCloseScreen';
 import { useAccountId } from '../../../../shared/session/sessionStore';
 import type { Room } from '../../types';
 import { HostRow } from '../list/HostRow';
@@ -17,7 +17,7 @@ import { RoomTitle } from './RoomTitle';
 
 export function ScheduledRoom({ room }: { room: Room }) {
   const { t } = useTranslation('rooms');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isHost = useAccountId() === room.host.id;
 
   return (
@@ -30,7 +30,7 @@ export function ScheduledRoom({ room }: { room: Room }) {
       }
       footer={
         <OtherRoomFooter>
-          <ScheduledRoomActions room={room} size="large" onDeleted={() => navigation.goBack()} />
+          <ScheduledRoomActions room={room} size="large" onDeleted={closeScreen} />
         </OtherRoomFooter>
       }
     >
