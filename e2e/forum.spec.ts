@@ -42,8 +42,8 @@ test('acceptance 3: a topic with a poll appears first in its category and earns 
 
   await getButton(page, 'Post topic').click();
 
-  const topicCard = getButton(page, /How are you getting to Redcliffe\?.*posted now/);
-  const previousFirstCard = getButton(page, /Coach for the cup tie.*replied/);
+  const topicCard = getButton(page, /How are you getting to Redcliffe\?$/);
+  const previousFirstCard = getButton(page, /Coach for the cup tie/);
   await expect(topicCard).toBeVisible();
   await expect
     .poll(
@@ -105,7 +105,7 @@ test('a topic is posted with a photo, and edited to add another', async ({ membe
   await pickPhotos(page, 'Add photos', ['shirts.jpg']);
   await expect(getButton(page, 'Remove photo 1')).toBeVisible();
   await getButton(page, 'Post topic').click();
-  await getButton(page, /My shirt collection.*posted/).click();
+  await getButton(page, /^Photos My shirt collection/).click();
 
   await getButton(page, 'Topic options').click();
   await getButton(page, 'Edit topic').click();

@@ -4,6 +4,7 @@ import { serverUrl } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openLink, openTab, test } from '../support/fixtures';
 import { createReply, createTopic, findTopicRoute, openCategory } from '../support/forum';
+import { uploadPhoto } from '../support/social';
 import { createUser, getDemoUser } from '../support/users';
 
 const getButton = (page: Page, name: string | RegExp) =>
@@ -22,7 +23,7 @@ test('forum: browsing', async ({ openApp }) => {
   await openCategory(page, 'Match day');
   await captureWhenVisible(page, 'Player ratings from the derby', 'forum-topics');
 
-  await getButton(page, /Who starts up front.*replied/).click();
+  await getButton(page, /Who starts up front on Saturday\?$/).click();
   await page.getByRole('radio', { name: /^The academy kid/ }).click();
   await captureWhenVisible(page, 'Change vote', 'forum-topic-poll');
   await getButton(page, 'Quote Sam Reyes').click();
@@ -54,6 +55,28 @@ test('forum: opening posts', async ({ member }) => {
   await captureWhenVisible(page, /final result/, 'forum-topic-closed-poll');
   await openLink(page, `/topics/${randomUUID()}`);
   await captureWhenVisible(page, 'This topic isn’t available', 'forum-topic-unavailable');
+});
+
+test('forum: photo grids', async ({ member }) => {
+  const fileNames = [
+    'corner.jpg',
+    'crowd.jpg',
+    'shirts.jpg',
+    'stadium.jpg',
+    'sunset.jpg',
+    'tactics.jpg',
+  ];
+  for (const count of [4, 5, 6]) {
+    const imageIds = await Promise.all(
+      fileNames.slice(0, count).map((name) => uploadPhoto(member, name)),
+    );
+    const topic = await createTopic(member, {
+      title: `${count} photos from the away end`,
+      imageIds,
+    });
+    await openLink(member.page, `/topics/${topic.id}`);
+    await captureWhenVisible(member.page, topic.title, `forum-topic-${count}-photos`);
+  }
 });
 
 test('forum: writing a topic', async ({ member: { page, context } }) => {

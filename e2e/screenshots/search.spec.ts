@@ -22,6 +22,6 @@ test('search', async ({ createMember }) => {
 
   await page.getByRole('tab', { name: 'People' }).click();
   await searchField.fill('ma');
-  await expect(page.getByRole('button', { name: /Maya Okafor/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Maya Okafor, @maya_o' })).toBeVisible();
   await captureScreen(page, 'search-people');
 });

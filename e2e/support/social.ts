@@ -14,7 +14,7 @@ export async function pickPhotos(page: Page, buttonName: string, fileNames: stri
   await (await fileChooser).setFiles(fileNames.map((name) => join(photoDirectory, name)));
 }
 
-async function uploadPhoto({ token }: ApiUser, fileName: string): Promise<string> {
+export async function uploadPhoto({ token }: ApiUser, fileName: string): Promise<string> {
   const body = new FormData();
   body.append('file', new Blob([await readFile(join(photoDirectory, fileName))]), fileName);
   return (await sendRequest<{ id: string }>('post', '/media', { token, body })).id;

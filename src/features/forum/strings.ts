@@ -81,6 +81,7 @@ export const forumStrings = {
     removeQuote: 'Remove quote',
     editing: 'Editing your reply',
     cancelEdit: 'Cancel editing',
+    discardEditMessage: 'The reply you’re editing hasn’t been saved.',
   },
   poll: {
     label: 'Poll',
@@ -114,6 +115,7 @@ export const forumStrings = {
     bodyLabel: 'Post',
     bodyPlaceholder: 'Add the details, or your own take',
     photos: 'Photos',
+    tooManyPhotos: 'A topic holds up to {{max}} photos.',
     addPoll: 'Add a poll',
     addPollHint: 'Let everyone vote on up to 10 options',
     removePoll: 'Remove poll',

@@ -53,7 +53,9 @@ export function createTopicSchema(storedPoll?: Poll) {
     .object({
       title: titleSchema,
       body: createTextSchema(fieldLimits.topicBody),
-      photos: z.custom<Photo[]>(),
+      photos: z
+        .array(z.custom<Photo>())
+        .max(fieldLimits.topicImages.max, t('forum:form.tooManyPhotos', fieldLimits.topicImages)),
       hasPoll: z.boolean(),
       poll: z.custom<PollValues>(),
     })

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldLimits } from '../../../shared/api/fieldLimits';
 import { confirmAction } from '../../../shared/components/sheet/confirmAction';
@@ -15,16 +14,13 @@ import { discardAlbumUploads, startAlbumUploads, useAlbumUploads } from '../stor
 export function useAlbumActions(album: Album) {
   const { t } = useTranslation(['albums', 'common']);
   const closeScreen = useCloseScreen();
-  const [isPicking, setIsPicking] = useState(false);
   const uploads = useAlbumUploads(album.id);
   const deletion = { confirmLabel: t('common:actions.delete'), isDestructive: true };
 
   async function addPhotos() {
     const freeCount = fieldLimits.albumPhotos.max - album.photos.length - uploads.length;
     if (freeCount > 0) {
-      setIsPicking(true);
       startAlbumUploads(album.id, await pickPhotos(freeCount));
-      setIsPicking(false);
     } else {
       showToast(t('errors.albumFull'), { tone: 'info' });
     }
@@ -74,8 +70,6 @@ export function useAlbumActions(album: Album) {
   }
 
   return {
-    /** True until the picked photos are resized, which can take a minute for a full album. */
-    isPicking,
     addPhotos: () => void addPhotos(),
     deletePhoto: (photoId: string) => void confirmPhotoDeletion(photoId).catch(showErrorToast),
     showAlbumMenu,

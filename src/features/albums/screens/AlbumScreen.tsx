@@ -13,6 +13,7 @@ import { UnavailableState } from '../../../shared/components/states/UnavailableS
 import { Avatar } from '../../../shared/components/users/Avatar';
 import { ProfileLink } from '../../../shared/components/users/ProfileLink';
 import type { PhotoAction } from '../../../shared/media/PhotoViewer';
+import { useIsPreparingPhotos } from '../../../shared/media/pickPhotos';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { useAccountId } from '../../../shared/session/sessionStore';
 import { showReportSheet } from '../../safety/components/showReportSheet';
@@ -27,9 +28,10 @@ function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
   const { t } = useTranslation('albums');
   const isOwn = useAccountId() === album.owner.id;
   const uploads = useAlbumUploads(album.id);
-  const { isPicking, addPhotos, deletePhoto, showAlbumMenu } = useAlbumActions(album);
+  const isPreparingPhotos = useIsPreparingPhotos();
+  const { addPhotos, deletePhoto, showAlbumMenu } = useAlbumActions(album);
   const addAction = { label: t('addPhotos'), onPress: addPhotos };
-  const hasFloatingButton = isOwn && !isPicking && album.photos.length + uploads.length > 0;
+  const hasFloatingButton = isOwn && !isPreparingPhotos && album.photos.length + uploads.length > 0;
   const photoCount = t('photoCount', { count: album.photos.length });
   const photoAction: PhotoAction<Schema<'Image'>> = isOwn
     ? { label: t('photo.delete'), icon: 'trash-outline', onPress: ({ id }) => deletePhoto(id) }
@@ -59,7 +61,7 @@ function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
         />
       }
     >
-      {isPicking && (
+      {isPreparingPhotos && (
         <Notice
           icon="images-outline"
           color="primary"
@@ -79,7 +81,7 @@ function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
             icon="images-outline"
             title={t('empty.title')}
             message={isOwn ? t('empty.ownMessage', fieldLimits.albumPhotos) : t('empty.message')}
-            action={isOwn ? { ...addAction, isBusy: isPicking } : undefined}
+            action={isOwn ? { ...addAction, isBusy: isPreparingPhotos } : undefined}
           />
         }
       />

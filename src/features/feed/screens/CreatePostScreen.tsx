@@ -11,6 +11,7 @@ import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { FormScreen } from '../../../shared/components/layout/FormScreen';
 import { AttachmentStrip } from '../../../shared/media/AttachmentStrip';
 import { PhotoGrid } from '../../../shared/media/PhotoGrid';
+import { useIsPreparingPhotos } from '../../../shared/media/pickPhotos';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { enqueueWrite } from '../../../shared/offline/writeQueue';
 import { PhotoPickerCard } from '../components/PhotoPickerCard';
@@ -22,6 +23,7 @@ const { feedCaption, feedPhotos } = fieldLimits;
 export function CreatePostScreen({ navigation }: ScreenProps<'CreatePost'>) {
   const { t } = useTranslation(['feed', 'common']);
   const { draft, updateDraft, clearDraft } = usePostDraft();
+  const isPreparingPhotos = useIsPreparingPhotos();
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const result = z
@@ -53,7 +55,9 @@ export function CreatePostScreen({ navigation }: ScreenProps<'CreatePost'>) {
           backLabel={t('common:actions.close')}
         />
       }
-      footer={<Button label={t('composer.submit')} onPress={submitPost} />}
+      footer={
+        <Button label={t('composer.submit')} isBusy={isPreparingPhotos} onPress={submitPost} />
+      }
     >
       <View className="gap-2.5">
         {draft.photos.length === 0 ? (

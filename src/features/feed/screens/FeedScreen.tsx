@@ -1,12 +1,13 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../../shared/components/FloatingButton';
 import { Screen } from '../../../shared/components/layout/Screen';
 import { TabHeader } from '../../../shared/components/layout/TabHeader';
 import { PagedList } from '../../../shared/components/lists/PagedList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
+import { useScrollToNewWrite } from '../../../shared/offline/useScrollToNewWrite';
 import { LiveRoomBanner } from '../../rooms/components/LiveRoomBanner';
 import { invalidateRooms } from '../../rooms/services/roomQueries';
 import { feedListProps } from '../components/feedListProps';
@@ -39,15 +40,10 @@ export function FeedScreen() {
   const navigation = useNavigation();
   const query = useFeed();
   const unsentPosts = useUnsentWrites(photoPostWrite, query.data);
-  const newestUnsentId = unsentPosts[0]?.id;
   const listRef = useRef<FlashListRef<FeedItem>>(null);
 
   useScrollToTop(listRef);
-  useEffect(() => {
-    if (newestUnsentId) {
-      listRef.current?.scrollToTop();
-    }
-  }, [newestUnsentId]);
+  useScrollToNewWrite(listRef, unsentPosts);
 
   function refreshFeed() {
     invalidateRooms();

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { api } from '../../../shared/api/client';
 import { useCategories } from '../../../shared/api/useCategories';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
 import { persistedQuery } from '../../../shared/offline/queryPersistence';
+import { getHighlights, getTopic, listTopics } from '../services/forumApi';
 import { forumKeys } from '../services/forumCache';
 
 export function useCategory(categoryId: string) {
@@ -12,12 +12,7 @@ export function useCategory(categoryId: string) {
 export function useTopics(categoryId: string) {
   return usePagedQuery({
     queryKey: forumKeys.topicList(categoryId),
-    fetchPage: (cursor, signal) =>
-      api.get('/categories/{categoryId}/topics', {
-        path: { categoryId },
-        query: { cursor },
-        signal,
-      }),
+    fetchPage: (cursor, signal) => listTopics(categoryId, cursor, signal),
     isPersisted: true,
   });
 }
@@ -26,7 +21,7 @@ export function useTopic(topicId: string) {
   return useQuery({
     ...persistedQuery,
     queryKey: forumKeys.topic(topicId),
-    queryFn: ({ signal }) => api.get('/topics/{topicId}', { path: { topicId }, signal }),
+    queryFn: ({ signal }) => getTopic(topicId, signal),
     refetchOnMount: 'always',
   });
 }
@@ -35,6 +30,6 @@ export function useHighlights(topicId: string) {
   return useQuery({
     ...persistedQuery,
     queryKey: forumKeys.highlights(topicId),
-    queryFn: ({ signal }) => api.get('/topics/{topicId}/highlights', { path: { topicId }, signal }),
+    queryFn: ({ signal }) => getHighlights(topicId, signal),
   });
 }

@@ -1,10 +1,10 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { hasErrorCode } from '../../../shared/api/apiError';
-import { api } from '../../../shared/api/client';
 import { queryClient } from '../../../shared/api/queryClient';
 import { useChannel } from '../../../shared/realtime/channels';
 import { useServerMessage } from '../../../shared/realtime/listeners';
+import { getNewReplyCount } from '../services/forumApi';
 import { forumKeys, invalidateTopic } from '../services/forumCache';
 
 const minFetchIntervalMs = 5_000;
@@ -20,12 +20,7 @@ export function useNewReplyCount(topicId: string, lastSequence: number | undefin
     queryFn:
       lastSequence === undefined
         ? skipToken
-        : ({ signal }) =>
-            api.get('/topics/{topicId}/new-reply-count', {
-              path: { topicId },
-              query: { after: lastSequence },
-              signal,
-            }),
+        : ({ signal }) => getNewReplyCount(topicId, lastSequence, signal),
     initialData: { count: 0 },
     gcTime: 0,
   });

@@ -1,6 +1,6 @@
 import { noop } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
-import { api } from '../../../shared/api/client';
+import { setReadPosition } from '../services/forumApi';
 import { updateReadPosition } from '../services/forumCache';
 
 const saveDelayMs = 1_500;
@@ -18,9 +18,7 @@ export function useReadPosition(topicId: string) {
     timer.current = undefined;
     const { sequence, lastSequence } = position.current;
     updateReadPosition(topicId, sequence, lastSequence);
-    api
-      .put('/topics/{topicId}/read-position', { path: { topicId }, body: { sequence } })
-      .catch(noop);
+    setReadPosition(topicId, sequence).catch(noop);
   }, [topicId]);
 
   useEffect(() => {

@@ -10,10 +10,15 @@ import { Button } from '../../../shared/components/Button';
 import { ErrorText } from '../../../shared/components/forms/ErrorText';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { FormScreen } from '../../../shared/components/layout/FormScreen';
-import { UnavailableScreen } from '../../../shared/components/states/UnavailableState';
+import { Screen } from '../../../shared/components/layout/Screen';
+import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
+import { QueryFallback } from '../../../shared/components/states/QueryFallback';
 import { useDiscardConfirmation } from '../../../shared/hooks/useDiscardConfirmation';
+import { deleteLocalPhotos } from '../../../shared/media/photo';
+import { useIsPreparingPhotos } from '../../../shared/media/pickPhotos';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { TopicFields } from '../components/form/TopicFields';
+import { TopicSkeleton } from '../components/Skeletons';
 import { useTopic } from '../hooks/useForumQueries';
 import { invalidateTopic } from '../services/forumCache';
 import { editTopic } from '../services/postActions';
@@ -23,7 +28,8 @@ import type { Topic } from '../types';
 function EditTopicForm({ topic }: { topic: Topic }) {
   const { t } = useTranslation(['forum', 'common']);
   const navigation = useNavigation();
-  const { control, handleSubmit, setValue, formState } = useForm<TopicValues>({
+  const isPreparingPhotos = useIsPreparingPhotos();
+  const { control, handleSubmit, getValues, setValue, formState } = useForm<TopicValues>({
     defaultValues: toTopicValues(topic),
     resolver: zodResolver(createTopicSchema(topic.poll)),
   });
@@ -40,6 +46,7 @@ function EditTopicForm({ topic }: { topic: Topic }) {
   });
 
   useDiscardConfirmation(formState.isDirty && !isSuccess);
+  useEffect(() => () => deleteLocalPhotos(getValues('photos')), [getValues]);
   useEffect(() => {
     if (isSuccess) {
       navigation.goBack();
@@ -54,7 +61,7 @@ function EditTopicForm({ topic }: { topic: Topic }) {
           <ErrorText message={error ? getErrorMessage(error) : undefined} />
           <Button
             label={t('common:actions.save')}
-            isBusy={isPending || isSuccess}
+            isBusy={isPending || isSuccess || isPreparingPhotos}
             onPress={() => void handleSubmit((values) => mutate(values))()}
           />
         </>
@@ -66,6 +73,16 @@ function EditTopicForm({ topic }: { topic: Topic }) {
 }
 
 export function EditTopicScreen({ route }: ScreenProps<'EditTopic'>) {
-  const topic = useTopic(route.params.topicId).data;
-  return topic ? <EditTopicForm topic={topic} /> : <UnavailableScreen />;
+  const query = useTopic(route.params.topicId);
+
+  if (query.data) {
+    return <EditTopicForm topic={query.data} />;
+  }
+  return (
+    <Screen header={<DetailHeader />}>
+      <ScrollContent>
+        <QueryFallback query={query} skeleton={<TopicSkeleton />} />
+      </ScrollContent>
+    </Screen>
+  );
 }

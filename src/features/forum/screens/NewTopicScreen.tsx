@@ -8,6 +8,7 @@ import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { FormScreen } from '../../../shared/components/layout/FormScreen';
 import { confirmAction } from '../../../shared/components/sheet/confirmAction';
 import { deleteLocalPhotos, isLocalPhoto } from '../../../shared/media/photo';
+import { useIsPreparingPhotos } from '../../../shared/media/pickPhotos';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { saveDraft, useDraft } from '../../../shared/offline/drafts';
 import { enqueueWrite } from '../../../shared/offline/writeQueue';
@@ -27,6 +28,7 @@ export function NewTopicScreen({ route, navigation }: ScreenProps<'NewTopic'>) {
     defaultValues: draft,
     resolver: zodResolver(createTopicSchema()),
   });
+  const isPreparingPhotos = useIsPreparingPhotos();
   const isPosted = formState.isSubmitSuccessful;
 
   useEffect(
@@ -78,7 +80,7 @@ export function NewTopicScreen({ route, navigation }: ScreenProps<'NewTopic'>) {
       footer={
         <Button
           label={t('form.post')}
-          isBusy={formState.isSubmitting || isPosted}
+          isBusy={formState.isSubmitting || isPosted || isPreparingPhotos}
           onPress={() => void handleSubmit(postTopic)()}
         />
       }

@@ -1,5 +1,6 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FloatingButton } from '../../../shared/components/FloatingButton';
 import { IconButton } from '../../../shared/components/IconButton';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
@@ -8,13 +9,15 @@ import { PagedList } from '../../../shared/components/lists/PagedList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 import type { ScreenProps } from '../../../shared/navigation/types';
-import { useQueuedWrites } from '../../../shared/offline/useQueuedWrites';
+import { useScrollToNewWrite } from '../../../shared/offline/useScrollToNewWrite';
+import { useUnsentWrites } from '../../../shared/offline/useUnsentWrites';
 import { TopicCard } from '../components/list/TopicCard';
 import { UnsentTopicCard } from '../components/list/UnsentTopicCard';
 import { TopicListSkeleton } from '../components/Skeletons';
 import { useCategory, useTopics } from '../hooks/useForumQueries';
 import { forumKeys } from '../services/forumCache';
 import { topicWrite } from '../services/forumWrites';
+import type { TopicSummary } from '../types';
 
 export function TopicListScreen({ route, navigation }: ScreenProps<'TopicList'>) {
   const { t } = useTranslation(['forum', 'common']);
@@ -23,8 +26,13 @@ export function TopicListScreen({ route, navigation }: ScreenProps<'TopicList'>)
   const query = useTopics(categoryId);
   useRefetchOnFocus(forumKeys.topicList(categoryId));
 
-  const writes = useQueuedWrites(topicWrite, (payload) => payload.categoryId === categoryId);
-  const unsentWrites = writes.filter((write) => !query.data?.some(({ id }) => id === write.id));
+  const unsentWrites = useUnsentWrites(
+    topicWrite,
+    query.data,
+    (payload) => payload.categoryId === categoryId,
+  );
+  const listRef = useRef<FlashListRef<TopicSummary>>(null);
+  useScrollToNewWrite(listRef, unsentWrites);
   const openForm = () => navigation.navigate('NewTopic', { categoryId });
 
   return (
@@ -44,16 +52,17 @@ export function TopicListScreen({ route, navigation }: ScreenProps<'TopicList'>)
       }
     >
       <PagedList
+        ref={listRef}
         query={query}
         items={query.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TopicCard topic={item} />}
         ListHeaderComponent={
-          <View className="flex-col-reverse">
+          <>
             {unsentWrites.map((write) => (
               <UnsentTopicCard key={write.id} write={write} />
             ))}
-          </View>
+          </>
         }
         hasFloatingButton
         skeleton={<TopicListSkeleton />}

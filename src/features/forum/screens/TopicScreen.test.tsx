@@ -3,6 +3,7 @@ import { buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
 import { buildPoll, buildReply, buildTopic } from '../../../../test/forumBuilders';
+import { pressButton } from '../../../../test/pressButton';
 import { getCurrentRoute, renderApp } from '../../../../test/renderApp';
 import type { Reply, Topic } from '../types';
 
@@ -13,8 +14,6 @@ const route = `/topics/${topicId}`;
 let environment: Environment;
 
 const getInput = () => screen.getByLabelText('Write a reply');
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const buildOwnUser = () => buildUser({ id: environment.account.id, displayName: 'Maya Okafor' });
 const getBodies = (requestRoute: string) =>
   environment.server.getRequests(requestRoute).map(({ body }) => body);
@@ -104,6 +103,18 @@ describe('replying', () => {
 
     expect(await screen.findByText(/· edited$/)).toBeOnTheScreen();
     await waitFor(() => expect(getInput()).toHaveDisplayValue('Another thought'));
+  });
+
+  it('asks before a quote discards an unsaved edit', async () => {
+    await openTopic({}, [{ author: buildOwnUser(), body: 'Teh kid' }]);
+    await pressButton(/^Options for the reply/);
+    await pressButton('Edit reply');
+    fireEvent.changeText(getInput(), 'The kid');
+
+    await pressButton('Quote Ines Duarte');
+    await pressButton('Keep editing');
+
+    expect(await screen.findByDisplayValue('The kid')).toBeOnTheScreen();
   });
 
   it('shows a hidden quote as Unavailable', async () => {

@@ -7,18 +7,21 @@ import { QueryFallback } from '../../../shared/components/states/QueryFallback';
 import { UnavailableState } from '../../../shared/components/states/UnavailableState';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { useDraft } from '../../../shared/offline/drafts';
+import { copyText } from '../../../shared/sharing/copyText';
 import { TopicSkeleton } from '../components/Skeletons';
 import { TopicThread } from '../components/topic/TopicThread';
 import { useTopic } from '../hooks/useForumQueries';
 import { evictTopicContent } from '../services/forumCache';
 import { emptyReplyDraft, getReplyDraftKey } from '../services/forumDrafts';
-import { copyText } from '../services/postActions';
 
 /** Offers the text of a reply that can no longer be posted. */
 function UnavailableTopic({ topicId }: { topicId: string }) {
   const { t } = useTranslation('forum');
   const { text } = useDraft(getReplyDraftKey(topicId), emptyReplyDraft).draft;
-  const copyAction = { label: t('topic.copyDraft'), onPress: () => void copyText(text) };
+  const copyAction = {
+    label: t('topic.copyDraft'),
+    onPress: () => copyText(text, t('post.copied')),
+  };
   useEffect(() => evictTopicContent(topicId), [topicId]);
 
   return (

@@ -2,13 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
 import { buildCategory, buildPoll, buildTopic } from '../../../../test/forumBuilders';
+import { pressButton } from '../../../../test/pressButton';
 import { getCurrentRoute, navigateTo, renderApp } from '../../../../test/renderApp';
 
 const category = buildCategory();
 let environment: Environment;
 
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const typeText = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
@@ -90,15 +89,30 @@ describe('a new topic', () => {
   });
 });
 
+it('opens the profile of the last poster from the topic list', async () => {
+  environment.server.on('POST /topics', ({ body }) => buildTopic(body as object));
+  await openNewTopicForm();
+  await typeText('Title', 'Sell or keep?');
+  await pressButton('Post topic');
+
+  await pressButton('Ines Duarte');
+
+  expect(getCurrentRoute().name).toBe('UserProfile');
+});
+
 describe('editing a topic', () => {
   const closesAt = '2020-01-01T00:00:00.123456Z';
   const topic = buildTopic({ poll: buildPoll([1, 0], { closesAt }) });
 
-  async function saveNewBody() {
+  async function openEditForm() {
     environment.server.on('GET /topics/{topicId}', topic);
     await renderApp(environment, { route: `/topics/${topic.id}` });
     await screen.findByText(topic.title);
     await navigateTo('EditTopic', { topicId: topic.id });
+  }
+
+  async function saveNewBody() {
+    await openEditForm();
     await typeText('Post', 'A new body');
     await pressButton('Save');
   }
@@ -114,6 +128,21 @@ describe('editing a topic', () => {
       poll: { mode: 'single', options: ['Option 1', 'Option 2'], closesAt },
       removesPoll: false,
     });
+  });
+
+  it('deletes the file of a photo that was added and discarded', async () => {
+    const { imagePicker, files } = environment.platform;
+    imagePicker.pickImages.mockResolvedValue([
+      { uri: 'file:///away.jpg', width: 800, height: 600 },
+    ]);
+    await openEditForm();
+    await pressButton('Add photos');
+    await screen.findByRole('button', { name: /^Remove photo/ });
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(files.keptImages.size).toBe(0));
   });
 
   it('keeps the text and shows the reason when saving fails', async () => {

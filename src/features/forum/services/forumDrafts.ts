@@ -1,3 +1,5 @@
+import { t } from 'i18next';
+import { confirmAction } from '../../../shared/components/sheet/confirmAction';
 import { updateDraft } from '../../../shared/offline/drafts';
 import { emptyTopicValues } from '../topicForm';
 import type { QuoteDraft } from '../types';
@@ -7,7 +9,7 @@ export interface ReplyDraft {
   text: string;
   quote?: QuoteDraft;
   /** An edit in progress. It has its own text, so that `text` is still there afterwards. */
-  edit?: { replyId: string; text: string };
+  edit?: { replyId: string; text: string; savedText: string };
 }
 
 export const emptyReplyDraft: ReplyDraft = { text: '' };
@@ -19,23 +21,30 @@ function joinParagraphs(...texts: string[]): string {
   return texts.filter((text) => text.trim() !== '').join('\n\n');
 }
 
-export function updateReplyDraft(topicId: string, changes: Partial<ReplyDraft>): void {
-  updateDraft(getReplyDraftKey(topicId), emptyReplyDraft, () => changes);
+export function confirmEditDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: t('common:discardChanges.title'),
+    message: t('forum:composer.discardEditMessage'),
+    confirmLabel: t('common:actions.discard'),
+    cancelLabel: t('common:discardChanges.keepEditing'),
+    isDestructive: true,
+  });
 }
 
-/** Returns a rejected reply to its composer, ahead of any text that is there already. */
+/** Returns a rejected reply to its composer, ahead of the text there. An unsaved edit stays open. */
 export function restoreReplyDraft({ topicId, body, quote }: ReplyPayload): void {
   updateDraft(getReplyDraftKey(topicId), emptyReplyDraft, (draft) => ({
     text: joinParagraphs(body, draft.text),
     quote,
-    edit: undefined,
+    edit: draft.edit?.text === draft.edit?.savedText ? undefined : draft.edit,
   }));
 }
 
-/** Returns a rejected topic to its form. The text of a newer draft moves to the end of the body. */
+/** Returns a rejected topic to its form. A newer draft's text and photos follow its own. */
 export function restoreTopicDraft({ categoryId, values }: TopicPayload): void {
   updateDraft(getTopicDraftKey(categoryId), emptyTopicValues, (draft) => ({
     ...values,
     body: joinParagraphs(values.body, draft.title, draft.body),
+    photos: [...values.photos, ...draft.photos],
   }));
 }

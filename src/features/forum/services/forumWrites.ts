@@ -1,6 +1,5 @@
 import { hasErrorCode } from '../../../shared/api/apiError';
 import { prependPagedItem } from '../../../shared/api/cacheUpdates';
-import { api } from '../../../shared/api/client';
 import { queryClient } from '../../../shared/api/queryClient';
 import type { Schema } from '../../../shared/api/schema';
 import { categoriesKey } from '../../../shared/api/useCategories';
@@ -8,6 +7,7 @@ import type { WriteType } from '../../../shared/offline/writeType';
 import { addOwnReply } from '../replyWindow';
 import { type TopicValues, toTopicRequest } from '../topicForm';
 import type { Poll, QuoteDraft, Reply, Topic, TopicSummary } from '../types';
+import { createReply, createTopic, type PostReference, setUpvote, setVote } from './forumApi';
 import {
   forumKeys,
   invalidateLists,
@@ -29,12 +29,6 @@ export interface ReplyPayload {
   quote?: QuoteDraft;
 }
 
-/** Names a topic's opening post, or with `replyId` one of its replies. */
-export interface PostReference {
-  topicId: string;
-  replyId?: string;
-}
-
 function summarizeNewTopic(topic: Topic): TopicSummary {
   return {
     id: topic.id,
@@ -53,7 +47,7 @@ function summarizeNewTopic(topic: Topic): TopicSummary {
 export const topicWrite: WriteType<TopicPayload, Topic> = {
   name: 'topic',
   send: ({ id, payload: { categoryId, values } }) =>
-    api.post('/topics', { body: { id, categoryId, ...toTopicRequest(values) } }),
+    createTopic({ id, categoryId, ...toTopicRequest(values) }),
   onSuccess(topic) {
     prependPagedItem(forumKeys.topicList(topic.categoryId), summarizeNewTopic(topic));
     void queryClient.invalidateQueries({ queryKey: categoriesKey });
@@ -63,9 +57,11 @@ export const topicWrite: WriteType<TopicPayload, Topic> = {
 export const replyWrite: WriteType<ReplyPayload, Reply> = {
   name: 'reply',
   send: ({ id, payload: { topicId, body, quote } }) =>
-    api.post('/topics/{topicId}/replies', {
-      path: { topicId },
-      body: { id, body, quotedReplyId: quote?.replyId, quotesTopic: quote && !quote.replyId },
+    createReply(topicId, {
+      id,
+      body,
+      quotedReplyId: quote?.replyId,
+      quotesTopic: quote && !quote.replyId,
     }),
   onSuccess(reply) {
     updateReplyWindow(reply.topicId, (window) => addOwnReply(window, reply));
@@ -84,18 +80,7 @@ export const upvoteWrite: WriteType<
 > = {
   name: 'upvote',
   getStateKey: getPostKey,
-  send({ payload: { topicId, replyId, isUpvoted } }) {
-    if (replyId) {
-      const options = { path: { replyId } };
-      return isUpvoted
-        ? api.put('/replies/{replyId}/upvote', options)
-        : api.delete('/replies/{replyId}/upvote', options);
-    }
-    const options = { path: { topicId } };
-    return isUpvoted
-      ? api.put('/topics/{topicId}/upvote', options)
-      : api.delete('/topics/{topicId}/upvote', options);
-  },
+  send: ({ payload }) => setUpvote(payload, payload.isUpvoted),
   onSuccess(state, { payload: { topicId, replyId } }) {
     if (replyId) {
       updateReply(topicId, replyId, state);
@@ -110,7 +95,7 @@ export const voteWrite: WriteType<{ topicId: string; optionIds: string[] }, Poll
   getStateKey: ({ topicId }) => topicId,
   async send({ payload: { topicId, optionIds } }) {
     try {
-      return await api.put('/topics/{topicId}/vote', { path: { topicId }, body: { optionIds } });
+      return await setVote(topicId, optionIds);
     } catch (error) {
       if (hasErrorCode(error, 'pollClosed', 'pollChanged')) {
         invalidateTopic(topicId);

@@ -1,13 +1,10 @@
 import { t } from 'i18next';
-import { getPlatform } from '../../../platform/platform';
 import { api } from '../../../shared/api/client';
 import { queryClient } from '../../../shared/api/queryClient';
 import { showToast } from '../../../shared/components/toast/toastStore';
-import { deleteLocalPhotos, isLocalPhoto } from '../../../shared/media/photo';
+import { isLocalPhoto } from '../../../shared/media/photo';
 import { uploadPhoto } from '../../../shared/media/uploads';
-import { createLinkUrl } from '../../../shared/navigation/openRoute';
 import { type TopicValues, toTopicRequest } from '../topicForm';
-import type { Topic } from '../types';
 import {
   forumKeys,
   invalidateLists,
@@ -30,7 +27,6 @@ export async function editTopic(topicId: string, values: TopicValues): Promise<v
   const body = { ...toTopicRequest(values), removesPoll: !values.hasPoll };
   const topic = await api.put('/topics/{topicId}', { path: { topicId }, body });
   updateTopic(topicId, { poll: undefined, ...topic });
-  deleteLocalPhotos(values.photos);
   refreshQuotes(topicId);
   invalidateLists();
 }
@@ -68,14 +64,4 @@ export async function deleteReply(topicId: string, replyId: string): Promise<voi
   invalidateTopic(topicId);
   invalidateLists();
   showToast(t('forum:replies.deleted'));
-}
-
-export function sharePost({ id, title }: Pick<Topic, 'id' | 'title'>, sequence?: number) {
-  const query = sequence === undefined ? '' : `?reply=${sequence}`;
-  return getPlatform().share.shareText(`${title}\n${createLinkUrl(`/topics/${id}${query}`)}`);
-}
-
-export async function copyText(text: string): Promise<void> {
-  await getPlatform().clipboard.copyText(text);
-  showToast(t('forum:post.copied'));
 }

@@ -1,4 +1,3 @@
-import { api } from '../../../shared/api/client';
 import { queryClient } from '../../../shared/api/queryClient';
 import {
   appendPage,
@@ -8,6 +7,7 @@ import {
   replaceWindow,
   type ReplyWindow,
 } from '../replyWindow';
+import { listReplies, type ReplyPageQuery } from './forumApi';
 import { forumKeys } from './forumCache';
 
 export const replyPageSize = 20;
@@ -19,25 +19,19 @@ const maxSequence = 1_000_000_000;
 /** A number replaces the window with the replies around that sequence number. */
 export type WindowRequest = 'earlier' | 'later' | 'latest' | number;
 
-interface PageQuery {
-  after?: number;
-  before?: number;
-  limit?: number;
-}
-
-function fetchPage(topicId: string, query: PageQuery, signal?: AbortSignal): Promise<ReplyWindow> {
-  return api.get('/topics/{topicId}/replies', {
-    path: { topicId },
-    query: { limit: replyPageSize, ...query },
-    signal,
-  });
+function fetchPage(
+  topicId: string,
+  query: ReplyPageQuery,
+  signal?: AbortSignal,
+): Promise<ReplyWindow> {
+  return listReplies(topicId, { limit: replyPageSize, ...query }, signal);
 }
 
 export function getWindow(topicId: string): ReplyWindow | undefined {
   return queryClient.getQueryData(forumKeys.replies(topicId));
 }
 
-function getPageQuery(request: WindowRequest, window?: ReplyWindow): PageQuery {
+function getPageQuery(request: WindowRequest, window?: ReplyWindow): ReplyPageQuery {
   switch (request) {
     case 'earlier':
       return { before: window?.startSequence };

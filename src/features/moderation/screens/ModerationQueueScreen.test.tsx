@@ -3,6 +3,7 @@ import { buildUser } from '../../../../test/builders';
 import { createEnvironment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
 import { buildQueueEntry } from '../../../../test/moderationBuilders';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 
 const decisionRoute = 'POST /moderation/reports/{reportId}/decision';
@@ -22,10 +23,6 @@ async function openQueue(entry = buildQueueEntry()) {
   await renderApp(environment, { route: '/moderation' });
   await screen.findByText('Nobody wants you here');
   return { server, closeReport };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('dismisses a report with one tap and updates the count', async () => {

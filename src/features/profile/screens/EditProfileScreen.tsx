@@ -13,6 +13,7 @@ import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { FormScreen } from '../../../shared/components/layout/FormScreen';
 import { showToast } from '../../../shared/components/toast/toastStore';
 import { useDiscardConfirmation } from '../../../shared/hooks/useDiscardConfirmation';
+import { useIsPreparingPhotos } from '../../../shared/media/pickPhotos';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { useAccount } from '../../../shared/session/sessionStore';
 import { AvatarPicker } from '../../auth/components/AvatarPicker';
@@ -30,6 +31,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const account = useAccount();
   const update = useProfileUpdate();
   const { photo, isRemoved, setPhoto } = useAvatarChange(account.avatarUrl);
+  const isPreparingPhotos = useIsPreparingPhotos();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: account.displayName, mood: account.mood, about: account.about },
@@ -58,7 +60,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
           <ErrorText message={update.error ? getErrorMessage(update.error) : undefined} />
           <Button
             label={t('edit.submit')}
-            isBusy={update.isPending}
+            isBusy={update.isPending || isPreparingPhotos}
             isDisabled={!hasChanges}
             onPress={submit}
           />

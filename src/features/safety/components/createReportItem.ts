@@ -1,11 +1,8 @@
 import type { MenuItem } from '../../../shared/components/sheet/showMenu';
-import { showReportSheet } from './showReportSheet';
+import { type ReportTarget, showReportSheet } from './showReportSheet';
 
 /** The menu item that opens the report sheet for `target`. */
-export function createReportItem(
-  label: string,
-  target: Parameters<typeof showReportSheet>[0],
-): MenuItem {
+export function createReportItem(label: string, target: ReportTarget): MenuItem {
   return {
     label,
     icon: 'flag-outline',

@@ -16,7 +16,7 @@ import { showToast } from '../../../shared/components/toast/toastStore';
 import { reportReasons } from '../reportReasons';
 import { createReport } from '../services/safetyApi';
 
-interface ReportTarget {
+export interface ReportTarget {
   type: Schema<'ReportTargetType'>;
   id: string;
 }

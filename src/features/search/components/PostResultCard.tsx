@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Schema } from '../../../shared/api/schema';
-import { Card } from '../../../shared/components/Card';
 import { IconLabel } from '../../../shared/components/IconLabel';
 import { Text } from '../../../shared/components/Text';
-import { Avatar } from '../../../shared/components/users/Avatar';
 import { formatCompactCount } from '../../../shared/format/numbers';
 import { formatRelativeTime } from '../../../shared/format/time';
-import { getDisplayName } from '../../../shared/format/users';
+import { PostPreviewCard } from '../../forum/components/PostPreviewCard';
 import { MatchedText } from './MatchedText';
 
 interface PostResultCardProps {
@@ -23,9 +20,19 @@ export function PostResultCard({ result, searchText }: PostResultCardProps) {
   const isTopic = sequence === 0;
 
   return (
-    <Card
+    <PostPreviewCard
+      user={author}
+      detail={`· ${formatRelativeTime(result.createdAt)}`}
+      trailing={
+        isTopic && (
+          <IconLabel
+            icon="chatbubble-outline"
+            text={formatCompactCount(replyCount)}
+            label={t('forum:replyCount', { count: replyCount })}
+          />
+        )
+      }
       onPress={() => navigation.navigate('Topic', { topicId, reply: sequence })}
-      className="gap-1.5"
     >
       {isTopic ? (
         <MatchedText searchText={searchText} variant="rowTitle" numberOfLines={3}>
@@ -46,22 +53,6 @@ export function PostResultCard({ result, searchText }: PostResultCardProps) {
           {excerpt.replace(/\s+/g, ' ')}
         </MatchedText>
       ) : null}
-      <View className="mt-1 flex-row items-center gap-2.5">
-        <Avatar user={author} size={24} />
-        <View className="flex-1 flex-row gap-2">
-          <Text variant="meta" color="textSecondary" numberOfLines={1} className="shrink">
-            {getDisplayName(author)}
-          </Text>
-          <Text variant="meta">{formatRelativeTime(result.createdAt)}</Text>
-        </View>
-        {isTopic && (
-          <IconLabel
-            icon="chatbubble-outline"
-            text={formatCompactCount(replyCount)}
-            label={t('forum:replyCount', { count: replyCount })}
-          />
-        )}
-      </View>
-    </Card>
+    </PostPreviewCard>
   );
 }

@@ -1,8 +1,8 @@
-import { api } from '../../../shared/api/client';
 import { fieldLimits } from '../../../shared/api/fieldLimits';
 import type { Schema } from '../../../shared/api/schema';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
+import { searchPosts } from '../services/searchApi';
 
 /** Finds topics or replies as `text`, which must not be blank, is typed. */
 export function usePostSearch(postType: Schema<'PostType'>, text: string) {
@@ -11,8 +11,7 @@ export function usePostSearch(postType: Schema<'PostType'>, text: string) {
   );
   const query = usePagedQuery({
     queryKey: ['postSearch', postType, searchText],
-    fetchPage: (cursor, signal) =>
-      api.get('/search/posts', { query: { postType, query: searchText, cursor }, signal }),
+    fetchPage: (cursor, signal) => searchPosts({ postType, query: searchText, cursor }, signal),
   });
   return { query, searchText };
 }

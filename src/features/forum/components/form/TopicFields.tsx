@@ -2,6 +2,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fieldLimits } from '../../../../shared/api/fieldLimits';
 import { Card } from '../../../../shared/components/Card';
+import { ErrorText } from '../../../../shared/components/forms/ErrorText';
 import { FormTextField } from '../../../../shared/components/forms/FormTextField';
 import { Section } from '../../../../shared/components/Section';
 import { SettingsRow } from '../../../../shared/components/SettingsRow';
@@ -44,7 +45,10 @@ function PollSection({ control, storedPoll }: TopicFieldsProps) {
 
 export function TopicFields({ control, storedPoll }: TopicFieldsProps) {
   const { t } = useTranslation('forum');
-  const { value: photos, onChange: setPhotos } = useController({ control, name: 'photos' }).field;
+  const {
+    field: { value: photos, onChange: setPhotos },
+    fieldState: photosState,
+  } = useController({ control, name: 'photos' });
 
   return (
     <>
@@ -70,6 +74,7 @@ export function TopicFields({ control, storedPoll }: TopicFieldsProps) {
           maxCount={fieldLimits.topicImages.max}
           onChange={setPhotos}
         />
+        <ErrorText message={photosState.error?.message} />
       </Section>
       <PollSection control={control} storedPoll={storedPoll} />
     </>

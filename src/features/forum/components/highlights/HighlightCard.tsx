@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schema } from '../../../../shared/api/schema';
-import { Card } from '../../../../shared/components/Card';
 import { IconLabel } from '../../../../shared/components/IconLabel';
 import { Text } from '../../../../shared/components/Text';
-import { UserRow } from '../../../../shared/components/users/UserRow';
 import { formatCompactCount } from '../../../../shared/format/numbers';
 import { formatDuration, formatIntervalStart } from '../../highlights';
 import type { TopicHighlights } from '../../types';
+import { PostPreviewCard } from '../PostPreviewCard';
 import { PeakMarker } from './PeakMarker';
 
 interface HighlightCardProps {
@@ -22,7 +21,18 @@ export function HighlightCard({ highlights, entry, number, onPress }: HighlightC
   const { reply, peak } = entry;
 
   return (
-    <Card onPress={onPress} isPadded={false} className="gap-2.5 px-4 pb-2 pt-4">
+    <PostPreviewCard
+      user={reply.author}
+      trailing={
+        <IconLabel
+          icon="arrow-up"
+          color="primary"
+          text={formatCompactCount(reply.upvotes)}
+          label={t('post.upvoteCount', { count: reply.upvotes })}
+        />
+      }
+      onPress={onPress}
+    >
       {peak && (
         <View className="flex-row items-center gap-2.5">
           <PeakMarker number={number} />
@@ -38,20 +48,6 @@ export function HighlightCard({ highlights, entry, number, onPress }: HighlightC
         </View>
       )}
       <Text numberOfLines={8}>{reply.body}</Text>
-      <UserRow
-        user={reply.author}
-        avatarSize={26}
-        onPress={null}
-        className="-mt-1.5"
-        trailing={
-          <IconLabel
-            icon="arrow-up"
-            color="primary"
-            text={formatCompactCount(reply.upvotes)}
-            label={t('post.upvoteCount', { count: reply.upvotes })}
-          />
-        }
-      />
-    </Card>
+    </PostPreviewCard>
   );
 }

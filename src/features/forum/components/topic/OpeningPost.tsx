@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../../shared/components/Card';
@@ -14,7 +15,12 @@ import { PollCard } from '../poll/PollCard';
 import { PostActions } from './PostActions';
 import { PostAuthor } from './PostAuthor';
 
-export function OpeningPost({ topic, onQuote }: { topic: Topic; onQuote: () => void }) {
+interface OpeningPostProps {
+  topic: Topic;
+  onQuote: () => void;
+}
+
+export const OpeningPost = memo(function OpeningPost({ topic, onQuote }: OpeningPostProps) {
   const { t } = useTranslation('forum');
   const navigation = useNavigation();
   const { id: topicId, poll } = topic;
@@ -54,4 +60,4 @@ export function OpeningPost({ topic, onQuote }: { topic: Topic; onQuote: () => v
       <TopicRoomPanel topicId={topicId} topicTitle={topic.title} categoryId={topic.categoryId} />
     </View>
   );
-}
+});

@@ -8,7 +8,8 @@ import { getDisplayName } from '../../../../shared/format/users';
 import { useQueuedState } from '../../../../shared/offline/useQueuedWrites';
 import { enqueueWrite } from '../../../../shared/offline/writeQueue';
 import { useAccountId } from '../../../../shared/session/sessionStore';
-import { getPostKey, type PostReference, upvoteWrite } from '../../services/forumWrites';
+import type { PostReference } from '../../services/forumApi';
+import { getPostKey, upvoteWrite } from '../../services/forumWrites';
 import type { Reply } from '../../types';
 
 interface PostActionsProps extends PostReference {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserRow } from '../../../../shared/components/users/UserRow';
-import { formatRelativeTime } from '../../../../shared/format/time';
-import { useNow } from '../../../../shared/hooks/useNow';
+import { useRelativeTime } from '../../../../shared/hooks/useRelativeTime';
 import type { Reply } from '../../types';
 
 interface PostAuthorProps {
@@ -12,7 +11,7 @@ interface PostAuthorProps {
 
 export function PostAuthor({ post, trailing }: PostAuthorProps) {
   const { t } = useTranslation(['forum', 'common']);
-  const time = formatRelativeTime(post.createdAt, { now: useNow(60_000) });
+  const time = useRelativeTime(post.createdAt);
   const subtitle = post.editedAt ? time + t('detailSeparator') + t('common:edited') : time;
 
   return <UserRow user={post.author} subtitle={subtitle} trailing={trailing} />;

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Ref } from 'react';
+import { type Ref, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldLimits } from '../../../../shared/api/fieldLimits';
 import { ComposerBar } from '../../../../shared/components/forms/ComposerBar';
@@ -8,22 +8,33 @@ import { showErrorToast } from '../../../../shared/components/toast/toastStore';
 import { getDisplayName } from '../../../../shared/format/users';
 import { useDraft } from '../../../../shared/offline/drafts';
 import { enqueueWrite } from '../../../../shared/offline/writeQueue';
-import { emptyReplyDraft, getReplyDraftKey } from '../../services/forumDrafts';
+import {
+  confirmEditDiscard,
+  emptyReplyDraft,
+  getReplyDraftKey,
+  type ReplyDraft,
+} from '../../services/forumDrafts';
 import { replyWrite } from '../../services/forumWrites';
 import { editReply } from '../../services/postActions';
-import type { Topic } from '../../types';
+import type { QuoteDraft, Reply, Topic } from '../../types';
 import { ComposerBanner } from './ComposerBanner';
 
+export interface ReplyComposerHandle {
+  startQuote: (quote: QuoteDraft) => void;
+  startEdit: (reply: Reply) => void;
+}
+
 interface ReplyComposerProps {
+  ref: Ref<ReplyComposerHandle>;
   topic: Topic;
-  inputRef: Ref<InputHandle>;
   onSend: () => void;
 }
 
-export function ReplyComposer({ topic, inputRef, onSend }: ReplyComposerProps) {
+export function ReplyComposer({ ref, topic, onSend }: ReplyComposerProps) {
   const { t } = useTranslation(['forum', 'common']);
   const { draft, updateDraft, clearDraft } = useDraft(getReplyDraftKey(topic.id), emptyReplyDraft);
   const { text, quote, edit } = draft;
+  const inputRef = useRef<InputHandle>(null);
   const endEdit = () => updateDraft({ edit: undefined });
   const saving = useMutation({
     mutationFn: (change: { replyId: string; text: string }) =>
@@ -32,6 +43,21 @@ export function ReplyComposer({ topic, inputRef, onSend }: ReplyComposerProps) {
     onError: showErrorToast,
   });
   const barProps = { label: t('composer.label'), maxLength: fieldLimits.replyBody.max, inputRef };
+
+  /** Either change ends the edit in progress, so it asks before it discards changed text. */
+  async function fillComposer(changes: Partial<ReplyDraft>) {
+    const hasUnsavedEdit = edit !== undefined && edit.text !== edit.savedText;
+    if (!hasUnsavedEdit || (await confirmEditDiscard())) {
+      updateDraft({ edit: undefined, ...changes });
+      inputRef.current?.focus();
+    }
+  }
+
+  useImperativeHandle(ref, () => ({
+    startQuote: (newQuote) => void fillComposer({ quote: newQuote }),
+    startEdit: ({ id, body }) =>
+      void fillComposer({ edit: { replyId: id, text: body, savedText: body } }),
+  }));
 
   function sendReply() {
     enqueueWrite(replyWrite, {

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { InputHandle } from '../../../../shared/components/forms/Input';
 import { IconButton } from '../../../../shared/components/IconButton';
 import { DetailHeader } from '../../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../../shared/components/layout/Screen';
+import { useCloseScreen } from '../../../../shared/navigation/useCloseScreen';
 import { offersHighlights } from '../../highlights';
 import { useReplyWindow } from '../../hooks/useReplyWindow';
-import { type ReplyDraft, updateReplyDraft } from '../../services/forumDrafts';
 import type { Reply, Topic } from '../../types';
 import { OpeningPost } from './OpeningPost';
 import { showReplyMenu, showTopicMenu } from './postMenus';
-import { ReplyComposer } from './ReplyComposer';
+import { ReplyComposer, type ReplyComposerHandle } from './ReplyComposer';
 import { ReplyList } from './ReplyList';
 
 /** The scroll offset from which the header shows the topic's title instead of its category. */
@@ -21,40 +20,30 @@ export function TopicThread({ topic, link }: { topic: Topic; link: { reply?: num
   const { t } = useTranslation('forum');
   const navigation = useNavigation();
   const replies = useReplyWindow(topic, link);
-  const inputRef = useRef<InputHandle>(null);
+  const closeScreen = useCloseScreen();
+  const composerRef = useRef<ReplyComposerHandle>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const { id: topicId, title } = topic;
 
-  const fillComposer = useCallback(
-    (changes: Partial<ReplyDraft>) => {
-      updateReplyDraft(topicId, { edit: undefined, ...changes });
-      inputRef.current?.focus();
-    },
-    [topicId],
-  );
-  const quoteReply = useCallback(
-    ({ id, sequence, author, body }: Reply) =>
-      fillComposer({ quote: { replyId: id, source: { sequence, author, excerpt: body } } }),
-    [fillComposer],
-  );
+  // The posts are memoized, so the functions that they receive must keep their identity.
+  const quoteReply = useCallback(({ id, sequence, author, body }: Reply) => {
+    const source = { sequence, author, excerpt: body };
+    composerRef.current?.startQuote({ replyId: id, source });
+  }, []);
+  const quoteTopic = useCallback(() => {
+    const source = { sequence: 0, author: topic.author, excerpt: topic.body || topic.title };
+    composerRef.current?.startQuote({ source });
+  }, [topic]);
   const openReplyMenu = useCallback(
-    (reply: Reply) =>
-      showReplyMenu(reply, title, () =>
-        fillComposer({ edit: { replyId: reply.id, text: reply.body } }),
-      ),
-    [fillComposer, title],
+    (reply: Reply) => showReplyMenu(reply, title, () => composerRef.current?.startEdit(reply)),
+    [title],
   );
-
-  function quoteTopic() {
-    const source = { sequence: 0, author: topic.author, excerpt: topic.body || title };
-    fillComposer({ quote: { source } });
-  }
 
   function openTopicMenu() {
     showTopicMenu(topic, {
       onShowStart: replies.showStart,
       onEdit: () => navigation.navigate('EditTopic', { topicId }),
-      onDeleted: () => navigation.goBack(),
+      onDeleted: closeScreen,
     });
   }
 
@@ -81,9 +70,7 @@ export function TopicThread({ topic, link }: { topic: Topic; link: { reply?: num
           }
         />
       }
-      footer={
-        <ReplyComposer topic={topic} inputRef={inputRef} onSend={() => replies.showLatest()} />
-      }
+      footer={<ReplyComposer ref={composerRef} topic={topic} onSend={() => replies.showLatest()} />}
     >
       <ReplyList
         topicId={topicId}

@@ -3,22 +3,22 @@ import { confirmAction } from '../../../../shared/components/sheet/confirmAction
 import { type MenuItem, showMenu } from '../../../../shared/components/sheet/showMenu';
 import { showErrorToast } from '../../../../shared/components/toast/toastStore';
 import { getAccount } from '../../../../shared/session/sessionStore';
-import { showReportSheet } from '../../../safety/components/showReportSheet';
-import {
-  copyText,
-  deleteReply,
-  deleteTopic,
-  setTopicMuted,
-  sharePost,
-} from '../../services/postActions';
+import { copyText } from '../../../../shared/sharing/copyText';
+import { shareLink } from '../../../../shared/sharing/shareLink';
+import { createReportItem } from '../../../safety/components/createReportItem';
+import { deleteReply, deleteTopic, setTopicMuted } from '../../services/postActions';
 import type { Reply, Topic } from '../../types';
 
-function createItem(label: string, icon: MenuItem['icon'], run: () => Promise<void>): MenuItem {
-  return { label, icon, onPress: () => void run().catch(showErrorToast) };
+function createCopyItem(text: string): MenuItem {
+  return {
+    label: t('forum:post.copy'),
+    icon: 'copy-outline',
+    onPress: () => copyText(text, t('forum:post.copied')),
+  };
 }
 
 function createDeleteItem(scope: 'topic' | 'replies', deletePost: () => Promise<void>): MenuItem {
-  const item = createItem(t(`forum:${scope}.delete`), 'trash-outline', async () => {
+  async function confirmDeletion() {
     const isConfirmed = await confirmAction({
       title: t(`forum:${scope}.deleteTitle`),
       message: t(`forum:${scope}.deleteMessage`),
@@ -28,16 +28,13 @@ function createDeleteItem(scope: 'topic' | 'replies', deletePost: () => Promise<
     if (isConfirmed) {
       await deletePost();
     }
-  });
-  return { ...item, isDestructive: true };
-}
+  }
 
-function createReportItem(label: string, type: 'topic' | 'reply', id: string): MenuItem {
   return {
-    label,
-    icon: 'flag-outline',
+    label: t(`forum:${scope}.delete`),
+    icon: 'trash-outline',
     isDestructive: true,
-    onPress: () => showReportSheet({ type, id }),
+    onPress: () => void confirmDeletion().catch(showErrorToast),
   };
 }
 
@@ -57,16 +54,20 @@ export function showTopicMenu(topic: Topic, { onShowStart, onEdit, onDeleted }: 
         icon: 'arrow-up-outline',
         onPress: onShowStart,
       },
-      createItem(t('forum:topic.share'), 'share-outline', () => sharePost(topic)),
-      body !== '' && createItem(t('forum:post.copy'), 'copy-outline', () => copyText(body)),
-      createItem(
-        t(isMuted ? 'forum:topic.unmute' : 'forum:topic.mute'),
-        isMuted ? 'notifications-outline' : 'notifications-off-outline',
-        () => setTopicMuted(id, !isMuted),
-      ),
+      {
+        label: t('forum:topic.share'),
+        icon: 'share-outline',
+        onPress: () => shareLink(`/topics/${id}`, topic.title),
+      },
+      body !== '' && createCopyItem(body),
+      {
+        label: t(isMuted ? 'forum:topic.unmute' : 'forum:topic.mute'),
+        icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
+        onPress: () => void setTopicMuted(id, !isMuted).catch(showErrorToast),
+      },
       isOwn && { label: t('forum:topic.edit'), icon: 'create-outline', onPress: onEdit },
       isOwn && replyCount === 0 && createDeleteItem('topic', () => deleteTopic(id).then(onDeleted)),
-      !isOwn && createReportItem(t('forum:topic.report'), 'topic', id),
+      !isOwn && createReportItem(t('forum:topic.report'), { type: 'topic', id }),
     ],
   });
 }
@@ -76,13 +77,15 @@ export function showReplyMenu(reply: Reply, topicTitle: string, onEdit: () => vo
   const isOwn = reply.author.id === getAccount().id;
   showMenu({
     items: [
-      createItem(t('forum:replies.share'), 'share-outline', () =>
-        sharePost({ id: topicId, title: topicTitle }, reply.sequence),
-      ),
-      createItem(t('forum:post.copy'), 'copy-outline', () => copyText(reply.body)),
+      {
+        label: t('forum:replies.share'),
+        icon: 'share-outline',
+        onPress: () => shareLink(`/topics/${topicId}?reply=${reply.sequence}`, topicTitle),
+      },
+      createCopyItem(reply.body),
       isOwn && { label: t('forum:replies.edit'), icon: 'create-outline', onPress: onEdit },
       isOwn && createDeleteItem('replies', () => deleteReply(topicId, id)),
-      !isOwn && createReportItem(t('forum:replies.report'), 'reply', id),
+      !isOwn && createReportItem(t('forum:replies.report'), { type: 'reply', id }),
     ],
   });
 }
