@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"errors"
+	"io"
 	"net/http"
 	"sync"
 	"time"
@@ -107,13 +108,27 @@ func (h *Hub) readMessages(connection *Connection) int {
 	limiter := rate.NewLimiter(messagesPerSecond, messageBurst)
 	for {
 		encoded, err := readMessage(connection.socket, heartbeatTimeout)
+		if errors.Is(err, websocket.ErrReadLimit) {
+			discardInput(connection.socket)
+			return websocket.CloseMessageTooBig
+		}
 		if err != nil {
 			return websocket.CloseGoingAway
 		}
 		if !limiter.Allow() {
+			discardInput(connection.socket)
 			return closeTooManyMessages
 		}
 		h.dispatchMessage(connection, encoded)
+	}
+}
+
+// discardInput reads for closeTimeout. Closing a socket with unread input resets the connection, and
+// the client can then lose the close frame with its code.
+func discardInput(socket *websocket.Conn) {
+	if socket.SetReadDeadline(time.Now().Add(closeTimeout)) == nil {
+		// It ends with the deadline's error, or when the client closes.
+		_, _ = io.Copy(io.Discard, socket.NetConn())
 	}
 }
 
