@@ -75,8 +75,3 @@ func markCodeUsed(ctx context.Context, tx *database.Tx, codeID uuid.UUID) error 
 	_, err := tx.Exec(ctx, `UPDATE sms_codes SET is_used = true WHERE id = $1`, codeID)
 	return err
 }
-
-func deleteCodesBefore(ctx context.Context, q database.Querier, cutoff time.Time) error {
-	_, err := q.Exec(ctx, `DELETE FROM sms_codes WHERE created_at <= $1`, cutoff)
-	return err
-}

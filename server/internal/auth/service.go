@@ -37,11 +37,9 @@ func NewService(db *database.DB, options Options) *Service {
 
 // RegisterJobs schedules the deletion of expired codes and phone holds.
 func (s *Service) RegisterJobs(runner *jobs.Runner) {
-	runner.HandlePeriodic("codes:prune", time.Minute, func(ctx context.Context) error {
-		// An expired code counts toward the hourly limit until it leaves the window.
-		return deleteCodesBefore(ctx, s.db, s.db.Now().Add(-codeLimitWindow))
-	})
-	runner.HandlePeriodic("phoneHolds:prune", time.Hour, func(ctx context.Context) error {
+	// An expired code counts toward the hourly limit until it leaves the window.
+	runner.HandlePruning("sms_codes", "created_at", codeLimitWindow, time.Minute)
+	runner.HandlePeriodic("prune:phone_holds", time.Hour, func(ctx context.Context) error {
 		return deleteEndedHolds(ctx, s.db, s.db.Now())
 	})
 }

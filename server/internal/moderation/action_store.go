@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"floodlight/internal/api"
+	"floodlight/internal/apierror"
 	"floodlight/internal/database"
 	"floodlight/internal/pagination"
 )
@@ -32,6 +33,9 @@ func insertAction(ctx context.Context, tx *database.Tx, a action) error {
 		INSERT INTO moderation_actions (id, type, moderator_id, user_id, report_id, reason, suspension_length, created_at)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
 		a.id, a.actionType, a.moderatorID, a.userID, a.reportID, a.reason, a.suspensionLength, tx.Now)
+	if database.IsUniqueViolation(err, "moderation_actions_pkey") {
+		return apierror.IDConflict(a.id)
+	}
 	return err
 }
 

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"floodlight/internal/api"
+	"floodlight/internal/apierror"
 	"floodlight/internal/database"
 	"floodlight/internal/pagination"
 )
@@ -48,6 +49,9 @@ func insertReport(ctx context.Context, tx *database.Tx, reporterID uuid.UUID, re
 		VALUES ($1, $2, $3, $4, $5, $6, nullif($7, ''), $8, $9, $10, $11)`,
 		request.ID, reporterID, request.TargetType, request.TargetID, target.AuthorID, request.Reason,
 		request.Note, target.Title, target.Text, reportContext, tx.Now)
+	if database.IsUniqueViolation(err, "reports_pkey") {
+		return apierror.IDConflict(request.ID)
+	}
 	return err
 }
 

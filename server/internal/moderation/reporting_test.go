@@ -109,6 +109,21 @@ func TestReportIDOfAnotherUserIsRefused(t *testing.T) {
 	f.CreateUser().Post("/reports", request).RequireError(http.StatusConflict, api.ErrorCodeIDConflict)
 }
 
+func TestConcurrentReportsWithOneIDStoreOne(t *testing.T) {
+	f := startFixture(t)
+	reporters := []*testserver.Client{f.reporter, f.CreateUser(), f.CreateUser()}
+	targets := []*testserver.Client{f.author, f.CreateUser(), f.CreateUser()}
+	id := uuid.New()
+
+	responses := testserver.RunConcurrently(len(reporters), func(index int) testserver.Response {
+		request := newReportRequest(api.ReportTargetTypeUser, targets[index].ID, api.ReportReasonSpam)
+		request.ID = id
+		return reporters[index].Post("/reports", request)
+	})
+
+	assert.Equal(t, map[int]int{http.StatusNoContent: 1, http.StatusConflict: 2}, testserver.CountStatuses(responses))
+}
+
 func TestContentThatTheReporterCannotSeeIsNotFound(t *testing.T) {
 	f := startFixture(t)
 	other := f.CreateUser()

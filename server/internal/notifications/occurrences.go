@@ -13,7 +13,7 @@ import (
 
 const maxPreviewLength = 140
 
-// Occurrence is one thing that a user is told about. wording.go shows how each type uses Subject
+// Occurrence is one event that a user is notified of. templates.go shows how each type uses Subject
 // and Preview.
 type Occurrence struct {
 	Type api.NotificationType

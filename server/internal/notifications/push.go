@@ -80,13 +80,13 @@ func (s *Service) sendPush(ctx context.Context, userID, notificationID uuid.UUID
 	if err != nil || stored == nil || stored.isMuted() {
 		return err
 	}
-	worded := stored.wordNotification()
+	rendered := stored.renderNotification()
 	return s.pushSender.SendPush(ctx, Push{
 		UserID:         userID,
 		NotificationID: notificationID,
-		Type:           worded.Type,
-		Title:          worded.Title,
-		Body:           worded.Body,
-		TargetRoute:    worded.TargetRoute,
+		Type:           rendered.Type,
+		Title:          rendered.Title,
+		Body:           rendered.Body,
+		TargetRoute:    rendered.TargetRoute,
 	})
 }

@@ -48,7 +48,7 @@ func (s *Service) ListNotifications(ctx context.Context, userID uuid.UUID, reque
 	stored, err := listNotifications(ctx, s.db, userID, request)
 	page := api.NotificationPage{Items: make([]api.Notification, len(stored.Items)), NextCursor: stored.NextCursor}
 	for index, notification := range stored.Items {
-		page.Items[index] = notification.wordNotification()
+		page.Items[index] = notification.renderNotification()
 	}
 	return page, err
 }
@@ -89,7 +89,7 @@ func (s *Service) loadReceivedEvent(ctx context.Context, _, id uuid.UUID) (*api.
 	}
 	return &api.NotificationReceivedEvent{
 		Type:         api.NotificationReceivedEventTypeNotificationReceived,
-		Notification: stored.wordNotification(),
+		Notification: stored.renderNotification(),
 		IsMuted:      stored.isMuted(),
 	}, nil
 }
@@ -98,7 +98,7 @@ func (s *Service) loadChangedEvent(ctx context.Context, _, id uuid.UUID) (*api.N
 	event := &api.NotificationChangedEvent{Type: api.NotificationChangedEventTypeNotificationChanged, NotificationID: id}
 	stored, err := findNotification(ctx, s.db, id)
 	if stored != nil {
-		event.Notification = new(stored.wordNotification())
+		event.Notification = new(stored.renderNotification())
 	}
 	return event, err
 }

@@ -11,7 +11,7 @@ import (
 	"floodlight/internal/pagination"
 )
 
-// storedNotification is a notification with its latest visible occurrence, before it is worded.
+// storedNotification is a notification with its latest visible occurrence, before it is rendered.
 type storedNotification struct {
 	api.Notification
 	Subject         string

@@ -57,13 +57,6 @@ func (h *Hub) Unsubscribe(connection *Connection, channel api.Channel) {
 	}
 }
 
-// IsSubscribed reports whether the connection is subscribed to channel.
-func (c *Connection) IsSubscribed(channel api.Channel) bool {
-	c.hub.mutex.RLock()
-	defer c.hub.mutex.RUnlock()
-	return slices.Contains(c.channels, channel)
-}
-
 func (c *Connection) listChannels() []api.Channel {
 	c.hub.mutex.RLock()
 	defer c.hub.mutex.RUnlock()

@@ -1,4 +1,4 @@
-package sweeps_test
+package crosscutting_test
 
 import (
 	"fmt"

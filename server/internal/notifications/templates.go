@@ -6,7 +6,7 @@ import (
 	"floodlight/internal/api"
 )
 
-// template words one notification type for the list, the local alert and the push alike.
+// template holds the text of one notification type for the list, the local alert and the push alike.
 type template struct {
 	// category is empty for a type that cannot be muted.
 	category    api.NotificationCategory
@@ -29,15 +29,15 @@ var templates = map[api.NotificationType]template{
 	api.NotificationTypeContentRemoved: {"", "A moderator removed your {subject}", "{preview}"},
 }
 
-func (n storedNotification) wordNotification() api.Notification {
+func (n storedNotification) renderNotification() api.Notification {
 	actorName := ""
 	if n.Actor != nil {
 		actorName = n.Actor.DisplayName
 	}
 	// One pass, so that a placeholder in a user's text stays text.
 	replacer := strings.NewReplacer("{actor}", actorName, "{subject}", n.Subject, "{preview}", n.Preview)
-	worded := n.Notification
-	worded.Title = replacer.Replace(templates[n.Type].title)
-	worded.Body = replacer.Replace(templates[n.Type].body)
-	return worded
+	rendered := n.Notification
+	rendered.Title = replacer.Replace(templates[n.Type].title)
+	rendered.Body = replacer.Replace(templates[n.Type].body)
+	return rendered
 }
