@@ -42,7 +42,7 @@ func RemoveReplyActivity(ctx context.Context, tx *database.Tx, topicID, replyID 
 			SELECT id, author_id, activity_day FROM feed_items WHERE topic_id = $1 AND reply_id = $2
 		), posts AS (
 			SELECT id AS reply_id, sequence, author_id, created_at FROM replies
-			WHERE topic_id = $1 AND id <> $2 AND NOT removed
+			WHERE author_id = (SELECT author_id FROM item) AND topic_id = $1 AND id <> $2 AND NOT removed
 			UNION ALL
 			SELECT NULL, 0, author_id, created_at FROM topics WHERE id = $1
 		), fallback AS (

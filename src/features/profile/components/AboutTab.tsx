@@ -37,9 +37,17 @@ export function AboutTab({ profile, isOwn }: { profile: Schema<'Profile'>; isOwn
       <Card isPadded={false}>
         <SettingsRow icon="calendar" title={t('about.joined')} value={formatDate(createdAt)} />
         <SettingsRow icon="newspaper" title={t('about.topics')} value={formatNumber(topicCount)} />
-        <SettingsRow icon="chatbubble" title={t('about.replies')} value={formatNumber(replyCount)} />
+        <SettingsRow
+          icon="chatbubble"
+          title={t('about.replies')}
+          value={formatNumber(replyCount)}
+        />
         {role === 'moderator' && (
-          <SettingsRow icon="shield-checkmark" title={t('about.role')} value={t('about.moderator')} />
+          <SettingsRow
+            icon="shield-checkmark"
+            title={t('about.role')}
+            value={t('about.moderator')}
+          />
         )}
       </Card>
       {isOwn && (

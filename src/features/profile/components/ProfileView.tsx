@@ -57,12 +57,7 @@ export function ProfileView({ userId, isTab = false }: ProfileViewProps) {
   return (
     <Screen header={<ProfileCover scrollOffset={scrollOffset}>{headerBar}</ProfileCover>}>
       {profile ? (
-        <ProfileList
-          profile={profile}
-          isOwn={isOwn}
-          profileQuery={query}
-          onScroll={handleScroll}
-        />
+        <ProfileList profile={profile} isOwn={isOwn} profileQuery={query} onScroll={handleScroll} />
       ) : (
         <ScrollContent>
           <QueryFallback

@@ -20,5 +20,7 @@ const iconsByCode: Record<string, IconName> = {
 };
 
 export function TrophyMedal({ trophy, size }: { trophy: Schema<'Trophy'>; size: number }) {
-  return <Medal icon={iconsByCode[trophy.code] ?? 'trophy'} size={size} isLocked={!trophy.awardedAt} />;
+  return (
+    <Medal icon={iconsByCode[trophy.code] ?? 'trophy'} size={size} isLocked={!trophy.awardedAt} />
+  );
 }
