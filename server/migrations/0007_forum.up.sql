@@ -52,7 +52,9 @@ CREATE TABLE replies (
   edited_at timestamptz,
   removed boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
-  UNIQUE (topic_id, sequence)
+  -- The included columns let Highlights and new-reply counts read the index alone. The rows of a
+  -- long topic are spread over as many pages as it has replies.
+  UNIQUE (topic_id, sequence) INCLUDE (author_id, upvotes, removed, created_at)
 );
 CREATE INDEX replies_author_index ON replies (author_id, topic_id);
 
