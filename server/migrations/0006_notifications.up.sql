@@ -30,14 +30,6 @@ CREATE TABLE notification_occurrences (
 CREATE INDEX notification_occurrences_source_index ON notification_occurrences (source_id);
 CREATE INDEX notification_occurrences_actor_index ON notification_occurrences (actor_id);
 
-CREATE VIEW visible_occurrences AS
-SELECT notification_occurrences.*
-FROM notification_occurrences
-JOIN notifications ON notifications.id = notification_occurrences.notification_id
-WHERE NOT EXISTS (
-  SELECT FROM blocked_pairs WHERE viewer_id = notifications.user_id AND hidden_id = actor_id
-);
-
 CREATE TABLE notification_settings (
   user_id uuid PRIMARY KEY REFERENCES users,
   muted_categories text[] NOT NULL

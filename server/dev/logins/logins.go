@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"math/rand/v2"
+	"sync/atomic"
 
 	"github.com/google/uuid"
 
@@ -28,9 +29,16 @@ type Issuer struct {
 	Auth *auth.Service
 }
 
-// GeneratePhone returns a valid UK mobile number outside the range of the demo users.
+// Generated numbers count up, since a few hundred random ones would collide now and then. The random
+// start keeps them apart from those of an earlier process on the same database.
+var (
+	firstPhoneSuffix = 1_000_000 + rand.Int64N(8_000_000)
+	phoneCount       atomic.Int64
+)
+
+// GeneratePhone returns a new valid UK mobile number outside the range of the demo users.
 func GeneratePhone() string {
-	return fmt.Sprintf("+44740%07d", 1_000_000+rand.IntN(9_000_000))
+	return fmt.Sprintf("+44740%07d", firstPhoneSuffix+phoneCount.Add(1))
 }
 
 // CreateUser creates a user with a completed profile and signs them in.

@@ -19,15 +19,19 @@ type storedNotification struct {
 	MutedCategories []api.NotificationCategory
 }
 
-// The count stops at 100, so that a busy match thread costs no more than a quiet one.
 const (
+	// visibleOccurrences selects the occurrences of a row of notifications that no block hides.
+	visibleOccurrences = `
+		notification_occurrences WHERE notification_id = notifications.id AND (actor_id IS NULL
+			OR NOT EXISTS (SELECT FROM blocked_pairs WHERE viewer_id = notifications.user_id AND hidden_id = actor_id))`
+	// The count stops at 100, so that a busy match thread costs no more than a quiet one.
 	notificationColumns = `
 		notifications.id, read, latest.type, latest.target_route, latest.subject, latest.preview, latest.created_at,
 		(SELECT summary FROM user_summaries WHERE id = latest.actor_id) AS actor,
-		(SELECT count(*) FROM (SELECT FROM visible_occurrences WHERE notification_id = notifications.id LIMIT 100) AS counted) AS count`
+		(SELECT count(*) FROM (SELECT FROM ` + visibleOccurrences + ` LIMIT 100) AS counted) AS count`
 	notificationTables = `
 		notifications, LATERAL (
-			SELECT * FROM visible_occurrences WHERE notification_id = notifications.id ORDER BY version DESC LIMIT 1
+			SELECT * FROM ` + visibleOccurrences + ` ORDER BY version DESC LIMIT 1
 		) AS latest`
 )
 

@@ -3,7 +3,6 @@ package realtime
 import (
 	"context"
 	"encoding/json"
-	"fmt"
 	"log/slog"
 	"time"
 
@@ -24,10 +23,14 @@ const (
 // eventLoader returns the encoded content of an event, or nil if the viewer may not see it.
 type eventLoader func(ctx context.Context, viewerID, entityID uuid.UUID) (json.RawMessage, error)
 
-type storedEvent struct {
-	ID       int64
+type eventSubject struct {
 	Type     string
 	EntityID uuid.UUID
+}
+
+type storedEvent struct {
+	ID int64
+	eventSubject
 }
 
 // HandleEvent registers the loader of one member of the contract's UserEvent. The loader reads the
@@ -77,11 +80,19 @@ func (c *Connection) deliverEvents() error {
 		return err
 	}
 
+	// The author of a busy topic gets many events about one notification, all with the same content.
+	contents := map[eventSubject]json.RawMessage{}
 	for _, event := range events {
-		if err := c.deliverEvent(ctx, event); err != nil {
+		content, isLoaded := contents[event.eventSubject]
+		if !isLoaded {
+			if content, err = c.loadContent(ctx, event.eventSubject); err != nil {
+				return err
+			}
+			contents[event.eventSubject] = content
+		}
+		if err := c.writeEvent(event.ID, content); err != nil {
 			return err
 		}
-		c.lastEventID.Store(event.ID)
 	}
 	if len(events) == eventBatchSize {
 		c.scheduleEventDelivery()
@@ -89,21 +100,24 @@ func (c *Connection) deliverEvents() error {
 	return nil
 }
 
-func (c *Connection) deliverEvent(ctx context.Context, event storedEvent) error {
-	load, isKnown := c.hub.eventLoaders[event.Type]
+func (c *Connection) loadContent(ctx context.Context, subject eventSubject) (json.RawMessage, error) {
+	load, isKnown := c.hub.eventLoaders[subject.Type]
 	if !isKnown {
-		slog.ErrorContext(ctx, "event type has no loader", "type", event.Type)
-		return nil
+		slog.ErrorContext(ctx, "event type has no loader", "type", subject.Type)
+		return nil, nil
 	}
-	content, err := load(ctx, c.Session.UserID, event.EntityID)
-	if err != nil {
-		if ctx.Err() == nil {
-			slog.ErrorContext(ctx, "loading an event failed", "type", event.Type, "error", err)
-		}
-		return fmt.Errorf("load %s event %d: %w", event.Type, event.ID, err)
+	content, err := load(ctx, c.Session.UserID, subject.EntityID)
+	if err != nil && c.hub.ctx.Err() == nil {
+		slog.ErrorContext(ctx, "loading an event failed", "type", subject.Type, "error", err)
 	}
+	return content, err
+}
+
+// writeEvent advances the connection's stream position. It sends nothing for nil content.
+func (c *Connection) writeEvent(id int64, content json.RawMessage) error {
+	c.lastEventID.Store(id)
 	if content == nil {
 		return nil
 	}
-	return c.writeFrames(EncodeFrame(api.EventMessage{Type: api.EventMessageTypeEvent, ID: event.ID, Event: content}))
+	return c.writeFrames(EncodeFrame(api.EventMessage{Type: api.EventMessageTypeEvent, ID: id, Event: content}))
 }

@@ -98,6 +98,18 @@ export function useReplyWindow(topic: Topic, link: { reply?: number }) {
     }
   }
 
+  /**
+   * Scrolls to the last of the added replies. Scroll anchoring alone is not enough: FlashList
+   * suspends it for a moment after each programmatic scroll.
+   */
+  function loadEarlier() {
+    const sequence = (window?.startSequence ?? 1) - 1;
+    paging.mutate('earlier', {
+      onSuccess: () => setScrollTarget({ sequence }),
+      onError: showErrorToast,
+    });
+  }
+
   function loadLater() {
     if (window && hasLaterReplies(window) && !paging.isPending) {
       paging.mutate('later');
@@ -112,7 +124,7 @@ export function useReplyWindow(topic: Topic, link: { reply?: number }) {
     isLoadingEarlier: paging.isPending && paging.variables === 'earlier',
     isLoadingLater: paging.isPending && paging.variables === 'later',
     hasLaterFailed: paging.isError && paging.variables === 'later',
-    loadEarlier: () => paging.mutate('earlier', { onError: showErrorToast }),
+    loadEarlier,
     loadLater,
     showStart: () => loadAndScroll(1, 0),
     showReply,
