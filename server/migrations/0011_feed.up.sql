@@ -44,4 +44,5 @@ CREATE TABLE comments (
   removed boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX comments_feed_item_index ON comments (feed_item_id, created_at, position) WHERE NOT removed;
+-- Not partial: the foreign key check needs it whenever a feed item is deleted.
+CREATE INDEX comments_feed_item_index ON comments (feed_item_id, created_at, position);
