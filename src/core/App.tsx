@@ -12,7 +12,7 @@ import { colors } from '../shared/theme/tokens';
 import { ErrorBoundary } from './ErrorBoundary';
 import { startFeatures } from './features';
 import { startLinking } from './navigation/linking';
-import { RootNavigator } from './navigation/RootNavigator';
+import { RootStackNavigator } from './navigation/RootStackNavigator';
 
 interface AppProps {
   platform: Platform;
@@ -33,7 +33,7 @@ export function App({ platform, InsetsProvider = SafeAreaProvider }: AppProps) {
         <KeyboardProvider>
           <DataProvider>
             <ErrorBoundary>
-              <RootNavigator />
+              <RootStackNavigator />
               <ToastHost />
             </ErrorBoundary>
           </DataProvider>

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useUnreadNotificationCount } from '../../features/notifications/hooks/useUnreadNotificationCount';
+import { useNotificationBadgeCount } from '../../features/notifications/hooks/useNotificationBadgeCount';
 import { IconButton } from '../../shared/components/IconButton';
 
 export function TabHeaderActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unreadCount = useUnreadNotificationCount();
+  const unreadCount = useNotificationBadgeCount();
 
   return (
     <>

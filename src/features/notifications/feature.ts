@@ -1,19 +1,19 @@
 import type { Feature } from '../../shared/navigation/types';
 import { onUserEvent } from '../../shared/realtime/listeners';
-import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
+import { AlertSettingsScreen } from './screens/AlertSettingsScreen';
 import { NotificationsScreen } from './screens/NotificationsScreen';
 import { dismissAlert, displayAlert, subscribeToAlertTaps } from './services/alerts';
 import { applyChangedEvent, applyReceivedEvent } from './services/notificationCache';
 
 export interface NotificationsParamList {
   Notifications: undefined;
-  NotificationSettings: undefined;
+  AlertSettings: undefined;
 }
 
 export const notificationsFeature: Feature<NotificationsParamList> = {
   routes: {
     Notifications: { component: NotificationsScreen, path: 'notifications' },
-    NotificationSettings: { component: NotificationSettingsScreen },
+    AlertSettings: { component: AlertSettingsScreen },
   },
   start: () => [
     onUserEvent('notification.received', applyReceivedEvent),

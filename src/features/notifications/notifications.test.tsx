@@ -154,7 +154,7 @@ describe('settings', () => {
   async function toggleForum() {
     environment.server.on('GET /me/notification-settings', { mutedCategories: ['games'] });
     await renderApp(environment);
-    await navigateTo('NotificationSettings');
+    await navigateTo('AlertSettings');
     fireEvent.press(await screen.findByRole('switch', { name: 'Forum' }));
   }
 

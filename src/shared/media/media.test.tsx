@@ -7,7 +7,7 @@ import { createEnvironment, type Environment, sessionToken } from '../../../test
 import { failWith } from '../../../test/fakeServer';
 import { startServices } from '../../../test/startServices';
 import { queryClient } from '../api/queryClient';
-import { useToastStore } from '../components/toast/toastStore';
+import { useCurrentToastStore } from '../components/toast/toastStore';
 import { AttachmentStrip } from './AttachmentStrip';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoViewer } from './PhotoViewer';
@@ -46,7 +46,7 @@ describe('pickPhotos', () => {
     environment.platform.imageResizer.resizeImage.mockRejectedValueOnce(new Error('unreadable'));
 
     expect(await pickImages(3)).toHaveLength(2);
-    expect(useToastStore.getState().toast?.message).toMatch(/^A file couldn’t be read/);
+    expect(useCurrentToastStore.getState().toast?.message).toMatch(/^A file couldn’t be read/);
   });
 });
 

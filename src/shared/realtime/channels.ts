@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { Unsubscribe } from '../../platform/subscription';
 import type { Schema } from '../api/schema';
-import { sendSocketMessage, useSocketStore } from './socket';
+import { sendSocketMessage, useSocketStatusStore } from './socket';
 
 type Channel = Schema<'Channel'>;
 
@@ -19,7 +19,7 @@ export function subscribeToChannel(channel: Channel): Unsubscribe {
 
   changeSubscriberCount(1);
   sendSubscription();
-  const stopRenewing = useSocketStore.subscribe(sendSubscription);
+  const stopRenewing = useSocketStatusStore.subscribe(sendSubscription);
 
   return () => {
     stopRenewing();

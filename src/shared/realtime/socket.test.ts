@@ -6,7 +6,7 @@ import { useSessionStore } from '../session/sessionStore';
 import { subscribeToChannel } from './channels';
 import { heartbeatIntervalMs, responseTimeoutMs } from './connection';
 import { getServerTime } from './serverClock';
-import { useSocketStore } from './socket';
+import { useSocketStatusStore } from './socket';
 
 const firstReconnectDelayMs = 1_000;
 const channel = { kind: 'topic', id: 'topic-id' } as const;
@@ -77,7 +77,7 @@ it('disconnects when a heartbeat is not answered', async () => {
 
   await advanceTime(heartbeatIntervalMs + responseTimeoutMs);
 
-  expect(useSocketStore.getState().isConnected).toBe(false);
+  expect(useSocketStatusStore.getState().isConnected).toBe(false);
 });
 
 it('waits longer after each consecutive failure', async () => {
@@ -106,7 +106,7 @@ it('reconnects with no delay when the network returns', async () => {
 
   await environment.setOnline(true);
 
-  expect(useSocketStore.getState().isConnected).toBe(true);
+  expect(useSocketStatusStore.getState().isConnected).toBe(true);
 });
 
 it('ends the session on close code 4401', async () => {

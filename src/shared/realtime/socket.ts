@@ -13,7 +13,7 @@ const sessionInvalidCloseCode = 4401;
 // A room allows 30 s for a reconnect, so several attempts have to fit into that time.
 const maxReconnectDelayMs = 8_000;
 
-export const useSocketStore = create(() => ({ isConnected: false }));
+export const useSocketStatusStore = create(() => ({ isConnected: false }));
 
 let connection: Connection | undefined;
 let firstConnectTime: number | undefined;
@@ -25,7 +25,7 @@ export function isBeforeFirstConnect(serverTime: string): boolean {
 
 /** Sends a transient message. Returns false, and drops it, while the socket is not connected. */
 export function sendSocketMessage(message: Schema<'ClientMessage'>): boolean {
-  const { isConnected } = useSocketStore.getState();
+  const { isConnected } = useSocketStatusStore.getState();
   if (isConnected) {
     connection?.send(message);
   }
@@ -50,7 +50,7 @@ export function startSocket(token: string, onReload: () => void): Unsubscribe {
     clearTimeout(reconnectTimer);
     connection?.close();
     connection = undefined;
-    useSocketStore.setState({ isConnected: false });
+    useSocketStatusStore.setState({ isConnected: false });
   }
 
   function connect() {
@@ -80,7 +80,7 @@ export function startSocket(token: string, onReload: () => void): Unsubscribe {
     setLastEventId(message.lastEventId);
     failureCount = 0;
     synchronizeServerClock(message.serverTime);
-    useSocketStore.setState({ isConnected: true });
+    useSocketStatusStore.setState({ isConnected: true });
     if (isReloadRequired) {
       onReload();
     }

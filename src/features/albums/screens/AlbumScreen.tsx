@@ -11,7 +11,7 @@ import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { QueryFallback, type QueryState } from '../../../shared/components/states/QueryFallback';
 import { UnavailableState } from '../../../shared/components/states/UnavailableState';
 import { Avatar } from '../../../shared/components/users/Avatar';
-import { ProfileLink } from '../../../shared/components/users/ProfileLink';
+import { UserProfileLink } from '../../../shared/components/users/UserProfileLink';
 import type { PhotoAction } from '../../../shared/media/PhotoViewer';
 import { useIsPreparingPhotos } from '../../../shared/media/pickPhotos';
 import type { ScreenProps } from '../../../shared/navigation/types';
@@ -53,9 +53,9 @@ function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
             isOwn ? (
               <IconButton icon="ellipsis-horizontal" label={t('options')} onPress={showAlbumMenu} />
             ) : (
-              <ProfileLink user={album.owner}>
+              <UserProfileLink user={album.owner}>
                 <Avatar user={album.owner} size={44} />
-              </ProfileLink>
+              </UserProfileLink>
             )
           }
         />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LinkedText } from '../../../shared/components/LinkedText';
 import { Text } from '../../../shared/components/Text';
 import { Avatar, type AvatarUser } from '../../../shared/components/users/Avatar';
-import { ProfileLink } from '../../../shared/components/users/ProfileLink';
+import { UserProfileLink } from '../../../shared/components/users/UserProfileLink';
 import { RankBadge } from '../../../shared/components/users/RankBadge';
 import { getDisplayName } from '../../../shared/format/users';
 
@@ -23,7 +23,7 @@ export function CommentLayout({ author, text, time, trailing, footer }: CommentL
   return (
     <View>
       <View className="flex-row items-start">
-        <ProfileLink
+        <UserProfileLink
           user={author}
           accessibilityLabel={time ? `${name}, ${time}` : name}
           className="min-h-11 flex-1 flex-row items-start gap-2.5"
@@ -44,7 +44,7 @@ export function CommentLayout({ author, text, time, trailing, footer }: CommentL
               {time}
             </Text>
           </View>
-        </ProfileLink>
+        </UserProfileLink>
         {trailing}
       </View>
       <View className="-mt-5 ml-[46px] gap-1.5">

@@ -4,7 +4,7 @@ import type { Schema } from '../../../shared/api/schema';
 import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { Avatar } from '../../../shared/components/users/Avatar';
-import { ProfileLink } from '../../../shared/components/users/ProfileLink';
+import { UserProfileLink } from '../../../shared/components/users/UserProfileLink';
 import { getDisplayName } from '../../../shared/format/users';
 import { openRoute } from '../../../shared/navigation/openRoute';
 import { useRelativeTime } from '../../../shared/hooks/useRelativeTime';
@@ -30,12 +30,15 @@ export function ForumActivityCard({ item, activity }: ForumActivityCardProps) {
   return (
     <Card isPadded={false}>
       <View className="flex-row items-center gap-1 px-4 pt-2.5">
-        <ProfileLink user={item.author} className="min-h-11 shrink flex-row items-center gap-2.5">
+        <UserProfileLink
+          user={item.author}
+          className="min-h-11 shrink flex-row items-center gap-2.5"
+        >
           <Avatar user={item.author} size={30} />
           <Text variant="label" numberOfLines={1} className="shrink">
             {name}
           </Text>
-        </ProfileLink>
+        </UserProfileLink>
         <Text variant="bodySmall" color="textSecondary" numberOfLines={1} className="shrink-0 grow">
           {verb}
         </Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { FeedItem } from '../services/feedApi';
-import { FeedSkeleton } from './FeedSkeleton';
+import { PhotoPostSkeleton } from './PhotoPostSkeleton';
 import { ForumActivityCard } from './ForumActivityCard';
 import { PhotoPostCard } from './PhotoPostCard';
 
@@ -22,5 +22,5 @@ export const feedListProps = {
   renderItem: ({ item }: { item: FeedItem }) => <FeedItemCard item={item} />,
   keyExtractor: (item: FeedItem) => item.id,
   getItemType: (item: FeedItem) => item.type,
-  skeleton: <FeedSkeleton count={2} />,
+  skeleton: <PhotoPostSkeleton count={2} />,
 };

@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../../shared/navigation/types';
 import { useCloseScreen } from '../../../shared/navigation/useCloseScreen';
 import { CommentComposer } from '../components/CommentComposer';
 import { CommentRow } from '../components/CommentRow';
-import { FeedSkeleton } from '../components/FeedSkeleton';
+import { PhotoPostSkeleton } from '../components/PhotoPostSkeleton';
 import { PhotoPostCard } from '../components/PhotoPostCard';
 import { UnavailablePost } from '../components/UnavailablePost';
 import { UnsentCommentRow } from '../components/UnsentCommentRow';
@@ -51,7 +51,7 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
         <ScrollContent>
           <QueryFallback
             query={postQuery}
-            skeleton={<FeedSkeleton count={1} />}
+            skeleton={<PhotoPostSkeleton count={1} />}
             unavailable={<UnavailablePost feedItemId={feedItemId} />}
           />
         </ScrollContent>

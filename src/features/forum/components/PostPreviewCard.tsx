@@ -4,7 +4,7 @@ import type { Schema } from '../../../shared/api/schema';
 import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { Avatar } from '../../../shared/components/users/Avatar';
-import { ProfileLink } from '../../../shared/components/users/ProfileLink';
+import { UserProfileLink } from '../../../shared/components/users/UserProfileLink';
 import { getDisplayName } from '../../../shared/format/users';
 
 interface PostPreviewCardProps {
@@ -30,12 +30,12 @@ export function PostPreviewCard({
         {children}
       </Pressable>
       <View className="flex-row pb-1.5">
-        <ProfileLink user={user} className="min-h-11 shrink flex-row items-center gap-2.5 pl-4">
+        <UserProfileLink user={user} className="min-h-11 shrink flex-row items-center gap-2.5 pl-4">
           <Avatar user={user} size={24} />
           <Text variant="meta" color="textSecondary" numberOfLines={1} className="shrink">
             {getDisplayName(user)}
           </Text>
-        </ProfileLink>
+        </UserProfileLink>
         <Pressable
           role="button"
           onPress={onPress}

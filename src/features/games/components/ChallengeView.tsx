@@ -4,7 +4,7 @@ import { Glow } from '../../../shared/components/Glow';
 import { BottomBar } from '../../../shared/components/layout/BottomBar';
 import { Text } from '../../../shared/components/Text';
 import { Avatar } from '../../../shared/components/users/Avatar';
-import { ProfileLink } from '../../../shared/components/users/ProfileLink';
+import { UserProfileLink } from '../../../shared/components/users/UserProfileLink';
 import { getFirstName } from '../../../shared/format/users';
 import type { Game } from '../services/gamesApi';
 import { BackToGamesButton } from './BackToGamesButton';
@@ -40,15 +40,15 @@ export function ChallengeView({ game }: { game: Game }) {
           <Glow size={380} opacity={isOpen ? 1 : 0.5} />
           <GameArt type={game.type} size={120} />
           <View className="flex-row items-center gap-6">
-            <ProfileLink user={game.viewer.user}>
+            <UserProfileLink user={game.viewer.user}>
               <Avatar user={game.viewer.user} size={72} ringColor="ownPiece" />
-            </ProfileLink>
+            </UserProfileLink>
             <Text variant="heading" color="primary">
               {t('challenge.versus')}
             </Text>
-            <ProfileLink user={game.opponent.user}>
+            <UserProfileLink user={game.opponent.user}>
               <Avatar user={game.opponent.user} size={72} ringColor="opponentPiece" />
-            </ProfileLink>
+            </UserProfileLink>
           </View>
         </View>
         <Text role="heading" variant="title" numberOfLines={2} className="text-center">

@@ -5,7 +5,7 @@ import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
 import { QueryView } from '../../../shared/components/states/QueryView';
 import { Text } from '../../../shared/components/Text';
 import { Avatar } from '../../../shared/components/users/Avatar';
-import { ProfileLink } from '../../../shared/components/users/ProfileLink';
+import { UserProfileLink } from '../../../shared/components/users/UserProfileLink';
 import { getFirstName } from '../../../shared/format/users';
 import { useChallenge } from '../hooks/useGameCommands';
 import { useOpponent } from '../hooks/useGameQueries';
@@ -28,9 +28,9 @@ export function FriendChallenge({ opponentId }: { opponentId: string }) {
         return (
           <ScrollContent className="gap-3">
             <View className="flex-row items-center gap-3.5 py-3">
-              <ProfileLink user={opponent}>
+              <UserProfileLink user={opponent}>
                 <Avatar user={opponent} size={56} />
-              </ProfileLink>
+              </UserProfileLink>
               <View className="flex-1">
                 <Text role="heading" variant="title" numberOfLines={1}>
                   {title}

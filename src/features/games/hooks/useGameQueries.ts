@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useSocketStore } from '../../../shared/realtime/socket';
+import { useSocketStatusStore } from '../../../shared/realtime/socket';
 import { gameKeys } from '../services/gameCache';
 import { getGame, getLobby, getOpponent } from '../services/gamesApi';
 
@@ -7,7 +7,7 @@ const fallbackPollIntervalMs = 3000;
 
 /** Events keep games current. While the socket is down, polling does, since the clock runs on. */
 function useLiveQueryOptions() {
-  const isConnected = useSocketStore((state) => state.isConnected);
+  const isConnected = useSocketStatusStore((state) => state.isConnected);
   return { staleTime: 0, refetchInterval: !isConnected && fallbackPollIntervalMs } as const;
 }
 

@@ -3,7 +3,7 @@ import { noop } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Schema } from '../../../shared/api/schema';
 import { useIsForeground } from '../../../shared/offline/useIsForeground';
-import { useSocketStore } from '../../../shared/realtime/socket';
+import { useSocketStatusStore } from '../../../shared/realtime/socket';
 import { markConversationRead } from '../services/messagesApi';
 
 /** Marks the loaded messages read while they are on screen. A failure is retried on reconnect. */
@@ -13,7 +13,7 @@ export function useReadReceipt(
 ): void {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const isConnected = useSocketStore((state) => state.isConnected);
+  const isConnected = useSocketStatusStore((state) => state.isConnected);
   const isDue = isFocused && isForeground && (conversation?.unreadCount ?? 0) > 0;
   const sequenceNumber = newestMessage?.sequenceNumber;
 

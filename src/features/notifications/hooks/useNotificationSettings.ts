@@ -3,20 +3,20 @@ import { queryClient } from '../../../shared/api/queryClient';
 import type { Schema } from '../../../shared/api/schema';
 import { showErrorToast } from '../../../shared/components/toast/toastStore';
 import { persistedQuery } from '../../../shared/offline/queryPersistence';
-import { notificationKeys } from '../services/notificationCache';
+import { notificationQueryKeys } from '../services/notificationCache';
 import { getNotificationSettings, updateNotificationSettings } from '../services/notificationsApi';
 
 export function useNotificationSettings() {
   const query = useQuery({
     ...persistedQuery,
-    queryKey: notificationKeys.settings,
+    queryKey: notificationQueryKeys.settings,
     queryFn: getNotificationSettings,
   });
   const update = useMutation({
     // Each request holds all settings, so they are sent one after another.
     scope: { id: 'notificationSettings' },
     mutationFn: updateNotificationSettings,
-    onSuccess: (_, settings) => queryClient.setQueryData(notificationKeys.settings, settings),
+    onSuccess: (_, settings) => queryClient.setQueryData(notificationQueryKeys.settings, settings),
     onError: showErrorToast,
   });
   const mutedCategories = (update.isPending ? update.variables : query.data)?.mutedCategories ?? [];

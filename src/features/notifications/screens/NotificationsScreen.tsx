@@ -10,13 +10,13 @@ import { useNow } from '../../../shared/hooks/useNow';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { AlertPermissionCard } from '../components/AlertPermissionCard';
 import { NotificationRow } from '../components/NotificationRow';
-import { useMarkAllRead, useNotifications } from '../hooks/useNotifications';
-import { useUnreadNotificationCount } from '../hooks/useUnreadNotificationCount';
+import { useMarkAllRead, useNotificationList } from '../hooks/useNotificationList';
+import { useNotificationBadgeCount } from '../hooks/useNotificationBadgeCount';
 
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
   const { t } = useTranslation('notifications');
-  const query = useNotifications();
-  const unreadCount = useUnreadNotificationCount();
+  const query = useNotificationList();
+  const unreadCount = useNotificationBadgeCount();
   const markAllRead = useMarkAllRead();
   const now = useNow(60_000);
   const hasUnread = unreadCount > 0 && !markAllRead.isPending;
@@ -37,7 +37,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
           <IconButton
             icon="options-outline"
             label={t('settings.title')}
-            onPress={() => navigation.navigate('NotificationSettings')}
+            onPress={() => navigation.navigate('AlertSettings')}
           />
         </>
       }

@@ -10,7 +10,7 @@ import type { Schema } from '../../../shared/api/schema';
 
 type Notification = Schema<'Notification'>;
 
-export const notificationKeys = {
+export const notificationQueryKeys = {
   list: ['notifications', 'list'],
   unreadCount: ['notifications', 'unreadCount'],
   settings: ['notificationSettings'],
@@ -23,35 +23,35 @@ let countRefreshTimer: ReturnType<typeof setTimeout> | undefined;
 function refreshUnreadCount(): void {
   countRefreshTimer ??= setTimeout(() => {
     countRefreshTimer = undefined;
-    void queryClient.invalidateQueries({ queryKey: notificationKeys.unreadCount });
+    void queryClient.invalidateQueries({ queryKey: notificationQueryKeys.unreadCount });
   }, countRefreshDelayMs);
 }
 
 export function applyReceivedEvent({ notification }: Schema<'NotificationReceivedEvent'>): void {
-  prependPagedItem(notificationKeys.list, notification);
+  prependPagedItem(notificationQueryKeys.list, notification);
   refreshUnreadCount();
 }
 
 export function applyChangedEvent(event: Schema<'NotificationChangedEvent'>): void {
   const { notificationId, notification } = event;
   if (notification) {
-    updatePagedItem(notificationKeys.list, notificationId, () => notification);
+    updatePagedItem(notificationQueryKeys.list, notificationId, () => notification);
   } else {
-    removePagedItem(notificationKeys.list, notificationId);
+    removePagedItem(notificationQueryKeys.list, notificationId);
   }
   refreshUnreadCount();
 }
 
 export function applyRead(notificationId: string): void {
-  updatePagedItem<Notification>(notificationKeys.list, notificationId, (notification) => ({
+  updatePagedItem<Notification>(notificationQueryKeys.list, notificationId, (notification) => ({
     ...notification,
     read: true,
   }));
 }
 
 export function applyAllRead(): void {
-  updatePagedItems<Notification>(notificationKeys.list, (notifications) =>
+  updatePagedItems<Notification>(notificationQueryKeys.list, (notifications) =>
     notifications.map((notification) => ({ ...notification, read: true })),
   );
-  updateCachedData<Schema<'UnreadCount'>>(notificationKeys.unreadCount, () => ({ count: 0 }));
+  updateCachedData<Schema<'UnreadCount'>>(notificationQueryKeys.unreadCount, () => ({ count: 0 }));
 }

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../../../platform/subscription';
-import { useSocketStore } from '../../../shared/realtime/socket';
+import { useSocketStatusStore } from '../../../shared/realtime/socket';
 import { selectOwnParticipant, useRoomStore } from '../store/roomStore';
 import type { LeaveReason } from '../types';
 import { loadChatHistory } from './chat';
@@ -45,7 +45,7 @@ export function connectToRoom(roomId: string, onLeave: (reason: LeaveReason) => 
   }
 
   const subscriptions = [
-    useSocketStore.subscribe(({ isConnected }) => {
+    useSocketStatusStore.subscribe(({ isConnected }) => {
       if (!isConnected) {
         isSubscribed = false;
         playback.suspend();

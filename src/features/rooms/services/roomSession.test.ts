@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { createRoomEnvironment } from '../../../../test/rooms';
 import { advanceTime, startServices } from '../../../../test/startServices';
-import { useToastStore } from '../../../shared/components/toast/toastStore';
+import { useCurrentToastStore } from '../../../shared/components/toast/toastStore';
 import { useRoomStore } from '../store/roomStore';
 import { closeMicrophone, openMicrophone } from './microphone';
 import { joinRoom, leaveRoom } from './roomSession';
@@ -137,7 +137,9 @@ describe('a dropout', () => {
     expect(useRoomStore.getState().connection).toBe('reconnecting');
     await advanceTime(1_000);
     expect(useRoomStore.getState().room).toBeUndefined();
-    expect(useToastStore.getState().toast.message).toBe('You lost the connection to the room');
+    expect(useCurrentToastStore.getState().toast.message).toBe(
+      'You lost the connection to the room',
+    );
   });
 });
 

@@ -14,7 +14,7 @@ it('shows the app version', () => {
 });
 
 it.each([
-  ['Notifications', 'NotificationSettings'],
+  ['Notifications', 'AlertSettings'],
   ['Blocked users', 'BlockedUsers'],
   ['Community rules', 'CommunityRules'],
   ['Privacy notice', 'Privacy'],

@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             <SettingsRow
               icon="notifications"
               title={t('notifications')}
-              onPress={() => navigation.navigate('NotificationSettings')}
+              onPress={() => navigation.navigate('AlertSettings')}
             />
             <SettingsRow
               icon="ban"

@@ -2,25 +2,25 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type ColorName, layout, shadows } from '../../theme/tokens';
+import { layout, shadows } from '../../theme/tokens';
 import { Button } from '../Button';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { hideToast, type ToastTone, useToastStore } from './toastStore';
+import { hideToast, useCurrentToastStore } from './toastStore';
 
-const toneIcons: Record<ToastTone, { name: IconName; color: ColorName }> = {
+const toneIcons = {
   success: { name: 'checkmark-circle', color: 'primary' },
   error: { name: 'alert-circle', color: 'destructive' },
   info: { name: 'information-circle', color: 'primary' },
   reward: { name: 'trophy', color: 'rewardAccent' },
-};
+} as const;
 
 const shortDurationMs = 3500;
 const longDurationMs = 6000;
 
 /** Renders the toast of `showToast`. Without an action, touches pass through it to the header. */
 export function ToastHost() {
-  const toast = useToastStore((state) => state.toast);
+  const toast = useCurrentToastStore((state) => state.toast);
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {

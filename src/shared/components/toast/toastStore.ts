@@ -2,23 +2,21 @@ import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { getErrorMessage } from '../../api/getErrorMessage';
 
-export type ToastTone = 'success' | 'error' | 'info' | 'reward';
-
 interface ToastOptions {
   /** `success` by default. */
-  tone?: ToastTone;
+  tone?: 'success' | 'error' | 'info' | 'reward';
   action?: { label: string; onPress: () => void };
 }
 
-export interface Toast extends ToastOptions {
+interface Toast extends ToastOptions {
   message: string;
 }
 
-export const useToastStore = create<{ toast?: Toast }>(() => ({}));
+export const useCurrentToastStore = create<{ toast?: Toast }>(() => ({}));
 
 /** Shows the result of an action for a few seconds, in place of the current toast. */
 export function showToast(message: string, options: ToastOptions = {}): void {
-  useToastStore.setState({ toast: { message, ...options } });
+  useCurrentToastStore.setState({ toast: { message, ...options } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -27,5 +25,5 @@ export function showErrorToast(error: unknown): void {
 }
 
 export function hideToast(): void {
-  useToastStore.setState({ toast: undefined });
+  useCurrentToastStore.setState({ toast: undefined });
 }

@@ -23,7 +23,7 @@ const categories: { category: Schema<'NotificationCategory'>; icon: IconName }[]
   { category: 'games', icon: 'dice-outline' },
 ];
 
-export function NotificationSettingsScreen() {
+export function AlertSettingsScreen() {
   const { t } = useTranslation('notifications');
   const { query, mutedCategories, setCategoryEnabled } = useNotificationSettings();
 

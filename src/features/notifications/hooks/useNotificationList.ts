@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
 import { showErrorToast } from '../../../shared/components/toast/toastStore';
-import { applyAllRead, notificationKeys } from '../services/notificationCache';
+import { applyAllRead, notificationQueryKeys } from '../services/notificationCache';
 import { listNotifications, markAllNotificationsRead } from '../services/notificationsApi';
 
-export function useNotifications() {
+export function useNotificationList() {
   return usePagedQuery({
-    queryKey: notificationKeys.list,
+    queryKey: notificationQueryKeys.list,
     fetchPage: listNotifications,
     isPersisted: true,
   });

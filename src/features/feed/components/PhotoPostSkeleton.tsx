@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
 import { Skeleton, SkeletonGroup } from '../../../shared/components/states/Skeleton';
 
-export function FeedSkeleton({ count }: { count: number }) {
+export function PhotoPostSkeleton({ count }: { count: number }) {
   return (
     <SkeletonGroup count={count}>
       <Card className="gap-3">

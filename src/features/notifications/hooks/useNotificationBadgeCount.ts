@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { persistedQuery } from '../../../shared/offline/queryPersistence';
-import { notificationKeys } from '../services/notificationCache';
+import { notificationQueryKeys } from '../services/notificationCache';
 import { getUnreadNotificationCount } from '../services/notificationsApi';
 
-export function useUnreadNotificationCount(): number {
+export function useNotificationBadgeCount(): number {
   const { data } = useQuery({
     ...persistedQuery,
-    queryKey: notificationKeys.unreadCount,
+    queryKey: notificationQueryKeys.unreadCount,
     queryFn: getUnreadNotificationCount,
   });
   return data?.count ?? 0;

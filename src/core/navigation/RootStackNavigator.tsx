@@ -48,7 +48,7 @@ function useRouteAccess(): RouteAccess | undefined {
 }
 
 /** One stack, whose routes follow the session: a change of session state replaces all of them. */
-export function RootNavigator() {
+export function RootStackNavigator() {
   const access = useRouteAccess();
   const hasOpenSheet = useSheetStore(({ sheets }) => sheets.some((sheet) => !sheet.isClosing));
   const [hasTabs, setHasTabs] = useState(false);

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useOpenProfile } from '../../navigation/useOpenProfile';
 import type { AvatarUser } from './Avatar';
 
-interface ProfileLinkProps {
+interface UserProfileLinkProps {
   user: AvatarUser;
   /** The user's avatar, name or both. */
   children: ReactNode;
@@ -14,12 +14,12 @@ interface ProfileLinkProps {
 }
 
 /** Opens the profile of `user` on a tap. A deleted user has no profile, and gets no link. */
-export function ProfileLink({
+export function UserProfileLink({
   user,
   children,
   accessibilityLabel = user.displayName,
   className,
-}: ProfileLinkProps) {
+}: UserProfileLinkProps) {
   const openProfile = useOpenProfile();
 
   if (user.isDeleted) {
