@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
-import { useUnreadMessageCount } from '../../features/messages/hooks/useUnreadMessageCount';
+import { useUnreadMessageTotal } from '../../features/messages/hooks/useUnreadMessageTotal';
 import { MinimizedRoom } from '../../features/rooms/components/MinimizedRoom';
 import { useHasActiveRoom } from '../../features/rooms/hooks/useHasActiveRoom';
 import { Gradient } from '../../shared/components/Gradient';
@@ -13,7 +13,7 @@ import { TabButton } from './TabButton';
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const paddingBottom = useSafeBottomMargin();
   const hasActiveRoom = useHasActiveRoom();
-  const unreadMessageCount = useUnreadMessageCount();
+  const unreadMessageCount = useUnreadMessageTotal();
 
   function selectTab(name: string, key: string) {
     // Lists listen for tabPress on their own tab, to scroll to the top.

@@ -2,7 +2,7 @@ import type { Feature } from '../../shared/navigation/types';
 import { onServerMessage, onUserEvent } from '../../shared/realtime/listeners';
 import { onSessionEnd } from '../../shared/session/session';
 import { ConversationScreen } from './screens/ConversationScreen';
-import { NewMessageScreen } from './screens/NewMessageScreen';
+import { RecipientPickerScreen } from './screens/RecipientPickerScreen';
 import {
   applyConversationEvent,
   applyMessageEvent,
@@ -13,13 +13,13 @@ import { clearTypingPeers, markPeerTyping, markSenderIdle } from './store/typing
 
 export interface MessagesParamList {
   Conversation: { userId: string };
-  NewMessage: undefined;
+  RecipientPicker: undefined;
 }
 
 export const messagesFeature: Feature<MessagesParamList> = {
   routes: {
     Conversation: { component: ConversationScreen, path: 'messages/:userId' },
-    NewMessage: { component: NewMessageScreen },
+    RecipientPicker: { component: RecipientPickerScreen },
   },
   writeTypes: [sendMessageWrite],
   start: () => [

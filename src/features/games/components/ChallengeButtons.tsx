@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../../shared/components/Button';
-import { useCommand } from '../hooks/useGameCommands';
+import { useGameCommand } from '../hooks/useGameCommands';
 import type { Game } from '../services/gamesApi';
 
 interface ChallengeButtonsProps extends Pick<ButtonProps, 'size'> {
@@ -11,7 +11,7 @@ interface ChallengeButtonsProps extends Pick<ButtonProps, 'size'> {
 /** Cancel for the challenger; Decline and Accept for the other player. */
 export function ChallengeButtons({ game, size }: ChallengeButtonsProps) {
   const { t } = useTranslation('games');
-  const command = useCommand();
+  const command = useGameCommand();
   const commands = game.isChallenger ? (['cancel'] as const) : (['decline', 'accept'] as const);
 
   return (

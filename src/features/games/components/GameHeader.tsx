@@ -9,7 +9,7 @@ import { showSheet } from '../../../shared/components/sheet/sheetStore';
 import { Text } from '../../../shared/components/Text';
 import { getFirstName } from '../../../shared/format/users';
 import { useIsOnline } from '../../../shared/offline/useIsOnline';
-import { useCommand } from '../hooks/useGameCommands';
+import { useGameCommand } from '../hooks/useGameCommands';
 import type { Game } from '../services/gamesApi';
 
 function RulesSheet({ game }: { game: Game }) {
@@ -27,7 +27,7 @@ function RulesSheet({ game }: { game: Game }) {
 function ResignButton({ game }: { game: Game }) {
   const { t } = useTranslation('games');
   const isOnline = useIsOnline();
-  const command = useCommand();
+  const command = useGameCommand();
 
   async function confirmResignation() {
     const values = { name: getFirstName(game.opponent.user), points: game.rules.winPoints };

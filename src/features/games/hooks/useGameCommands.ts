@@ -31,7 +31,7 @@ export function useMove(game: Game) {
 }
 
 /** `game` is the state that the user decided on, which a confirmation sheet can outlast. */
-export function useCommand() {
+export function useGameCommand() {
   return useMutation({
     mutationFn: ({ game, name }: { game: Game; name: GameCommand }) => sendCommand(game, name),
     onSuccess(changed, { name }) {

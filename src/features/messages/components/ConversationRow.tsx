@@ -11,7 +11,7 @@ import { Avatar } from '../../../shared/components/users/Avatar';
 import { formatDay, formatTime } from '../../../shared/format/time';
 import { getDisplayName } from '../../../shared/format/users';
 import { useConversationPreview } from '../hooks/useConversationPreview';
-import type { ConversationListItem } from '../hooks/useConversations';
+import type { ConversationListItem } from '../hooks/useConversationList';
 
 interface ConversationRowProps {
   conversation: ConversationListItem;

@@ -7,7 +7,7 @@ import { OfflineNotice } from '../../../shared/components/states/OfflineState';
 import { QueryFallback } from '../../../shared/components/states/QueryFallback';
 import { getFirstName } from '../../../shared/format/users';
 import { useReadReceipt } from '../hooks/useReadReceipt';
-import { useMessages, useQueuedMessages } from '../hooks/useThread';
+import { useThreadMessages, useQueuedMessages } from '../hooks/useThread';
 import { buildThreadRows } from '../services/buildThreadRows';
 import { MessageList } from './MessageList';
 import { ThreadSkeleton } from './MessageSkeletons';
@@ -15,7 +15,7 @@ import { ThreadSkeleton } from './MessageSkeletons';
 /** The messages of a thread, or the state that explains why there are none. */
 export function ThreadBody({ thread }: { thread: Schema<'Thread'> }) {
   const { t } = useTranslation('messages');
-  const query = useMessages(thread.peer.id);
+  const query = useThreadMessages(thread.peer.id);
   const queuedMessages = useQueuedMessages(thread.peer.id);
   const messages = query.data;
   const rows = useMemo(

@@ -3,7 +3,7 @@ import type { IconName } from '../../../shared/components/Icon';
 import type { ColorName } from '../../../shared/theme/tokens';
 import { useIsPeerTyping } from '../store/typingStore';
 import { useMessageDraft } from '../store/messageDraft';
-import type { ConversationListItem } from './useConversations';
+import type { ConversationListItem } from './useConversationList';
 import { useQueuedMessages } from './useThread';
 
 interface ConversationPreview {

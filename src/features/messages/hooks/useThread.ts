@@ -4,7 +4,7 @@ import type { Schema } from '../../../shared/api/schema';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
 import { persistedQuery } from '../../../shared/offline/queryPersistence';
 import { useQueuedWrites } from '../../../shared/offline/useQueuedWrites';
-import { findCachedConversation, messageKeys } from '../services/messageCache';
+import { findCachedConversation, messageCacheKeys } from '../services/messageCache';
 import { getThread, listMessages } from '../services/messagesApi';
 import { type QueuedMessage, sendMessageWrite } from '../services/sendMessageWrite';
 
@@ -12,7 +12,7 @@ import { type QueuedMessage, sendMessageWrite } from '../services/sendMessageWri
 export function useThread(peerId: string) {
   const query = useQuery({
     ...persistedQuery,
-    queryKey: messageKeys.thread(peerId),
+    queryKey: messageCacheKeys.thread(peerId),
     queryFn: () => getThread(peerId),
   });
   const conversation = hasErrorCode(query.error, 'notFound')
@@ -24,9 +24,9 @@ export function useThread(peerId: string) {
 }
 
 /** The sent messages, newest first. */
-export function useMessages(peerId: string) {
+export function useThreadMessages(peerId: string) {
   return usePagedQuery({
-    queryKey: messageKeys.messages(peerId),
+    queryKey: messageCacheKeys.messages(peerId),
     fetchPage: (cursor, signal) => listMessages(peerId, cursor, signal),
     isPersisted: true,
   });

@@ -7,13 +7,13 @@ import { PagedList } from '../../../shared/components/lists/PagedList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { ConversationListSkeleton } from '../components/MessageSkeletons';
 import { ConversationRow } from '../components/ConversationRow';
-import { useConversations } from '../hooks/useConversations';
+import { useConversationList } from '../hooks/useConversationList';
 
 export function MessagesScreen() {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
-  const { query, conversations } = useConversations();
-  const openNewMessage = () => navigation.navigate('NewMessage');
+  const { query, conversations } = useConversationList();
+  const openRecipientPicker = () => navigation.navigate('RecipientPicker');
 
   return (
     <Screen header={<TabHeader title={t('title')} />}>
@@ -30,11 +30,11 @@ export function MessagesScreen() {
             icon="chatbubbles-outline"
             title={t('empty.title')}
             message={t('empty.message')}
-            action={{ label: t('empty.action'), onPress: openNewMessage }}
+            action={{ label: t('empty.action'), onPress: openRecipientPicker }}
           />
         }
       />
-      <FloatingButton label={t('newMessage')} onPress={openNewMessage} />
+      <FloatingButton label={t('newMessage')} onPress={openRecipientPicker} />
     </Screen>
   );
 }

@@ -2,9 +2,9 @@ import type { InfiniteData } from '@tanstack/react-query';
 import { buildMessage } from '../../../../test/messageBuilders';
 import { queryClient } from '../../../shared/api/queryClient';
 import type { Schema } from '../../../shared/api/schema';
-import { applyMessage, messageKeys, removeOutdatedMessages } from './messageCache';
+import { applyMessage, messageCacheKeys, removeOutdatedMessages } from './messageCache';
 
-const queryKey = messageKeys.messages('peer');
+const queryKey = messageCacheKeys.messages('peer');
 const buildNumberedMessage = (sequenceNumber: number) =>
   buildMessage({ id: `message-${sequenceNumber}`, sequenceNumber });
 

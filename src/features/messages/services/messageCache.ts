@@ -12,7 +12,7 @@ type Message = Schema<'Message'>;
 type MessagePage = Schema<'MessagePage'>;
 type Conversation = Schema<'Conversation'>;
 
-export const messageKeys = {
+export const messageCacheKeys = {
   conversations: ['conversations'],
   unreadCount: ['unreadMessageCount'],
   thread: (peerId: string) => ['thread', peerId],
@@ -22,7 +22,7 @@ export const messageKeys = {
 
 export function findCachedConversation(peerId: string): Conversation | undefined {
   return queryClient
-    .getQueryData<InfiniteData<Schema<'ConversationPage'>>>(messageKeys.conversations)
+    .getQueryData<InfiniteData<Schema<'ConversationPage'>>>(messageCacheKeys.conversations)
     ?.pages.flatMap((page) => page.items)
     .find((conversation) => conversation.peer.id === peerId);
 }
@@ -40,8 +40,8 @@ function insertIntoNewestPage(page: MessagePage, message: Message): MessagePage 
 
 /** Adds or replaces a message. A response and an event may both report it, in either order. */
 export function applyMessage(peerId: string, message: Message): void {
-  updatePagedItem<Message>(messageKeys.messages(peerId), message.id, () => message);
-  updateCachedData<InfiniteData<MessagePage>>(messageKeys.messages(peerId), (data) => ({
+  updatePagedItem<Message>(messageCacheKeys.messages(peerId), message.id, () => message);
+  updateCachedData<InfiniteData<MessagePage>>(messageCacheKeys.messages(peerId), (data) => ({
     ...data,
     pages: data.pages.map((page, index) =>
       index === 0 ? insertIntoNewestPage(page, message) : page,
@@ -53,10 +53,13 @@ export function applyMessage(peerId: string, message: Message): void {
 function applyConversation(conversation: Conversation): void {
   const { peer } = conversation;
   if (findCachedConversation(peer.id)?.unreadCount !== conversation.unreadCount) {
-    void queryClient.invalidateQueries({ queryKey: messageKeys.unreadCount });
+    void queryClient.invalidateQueries({ queryKey: messageCacheKeys.unreadCount });
   }
-  updateCachedData<Schema<'Thread'>>(messageKeys.thread(peer.id), () => ({ peer, conversation }));
-  prependPagedItem(messageKeys.conversations, conversation);
+  updateCachedData<Schema<'Thread'>>(messageCacheKeys.thread(peer.id), () => ({
+    peer,
+    conversation,
+  }));
+  prependPagedItem(messageCacheKeys.conversations, conversation);
 }
 
 export function applyMessageEvent({ message, conversation }: Schema<'MessageChangedEvent'>): void {
@@ -68,7 +71,7 @@ export function applyConversationEvent({ conversation }: Schema<'ConversationCha
   applyConversation(conversation);
   const { peer } = conversation;
   if (peer.isDeleted) {
-    updatePagedItems<Message>(messageKeys.messages(peer.id), (items) =>
+    updatePagedItems<Message>(messageCacheKeys.messages(peer.id), (items) =>
       items.filter(({ senderId }) => senderId !== peer.id),
     );
   }
@@ -77,6 +80,6 @@ export function applyConversationEvent({ conversation }: Schema<'ConversationCha
 /** Without the missed events, a saved thread may hold messages that were deleted meanwhile. */
 export function removeOutdatedMessages({ isReloadRequired }: Schema<'ReadyMessage'>): void {
   if (isReloadRequired) {
-    queryClient.removeQueries({ queryKey: messageKeys.allMessages, type: 'inactive' });
+    queryClient.removeQueries({ queryKey: messageCacheKeys.allMessages, type: 'inactive' });
   }
 }

@@ -5,7 +5,7 @@ import { Screen } from '../../../shared/components/layout/Screen';
 import { PagedList } from '../../../shared/components/lists/PagedList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { CardListSkeleton } from '../../../shared/components/states/Skeleton';
-import { ActionRow } from '../components/ActionRow';
+import { ModerationActionRow } from '../components/ModerationActionRow';
 import { RestrictedState } from '../components/RestrictedState';
 import { useAuditLog } from '../hooks/useModerationQueries';
 
@@ -21,7 +21,7 @@ export function AuditLogScreen() {
         keyExtractor={(action) => action.id}
         renderItem={({ item }) => (
           <Card>
-            <ActionRow action={item} />
+            <ModerationActionRow action={item} />
           </Card>
         )}
         skeleton={<CardListSkeleton />}

@@ -15,7 +15,7 @@ import { CardListSkeleton } from '../../../shared/components/states/Skeleton';
 import { LiveTag } from '../../../shared/components/Tag';
 import { formatRelativeTime } from '../../../shared/format/time';
 import type { ScreenProps } from '../../../shared/navigation/types';
-import { ActionRow } from '../components/ActionRow';
+import { ModerationActionRow } from '../components/ModerationActionRow';
 import { DecisionButtons } from '../components/DecisionButtons';
 import { ReportedAuthor } from '../components/ReportedAuthor';
 import { ReportEvidence } from '../components/ReportEvidence';
@@ -39,7 +39,7 @@ function ReportSections({ detail }: { detail: Schema<'ReportDetail'> }) {
         <Section title={t('detail.earlierActions')}>
           <Card className="gap-4">
             {detail.earlierActions.map((action) => (
-              <ActionRow key={action.id} action={action} isUserHidden />
+              <ModerationActionRow key={action.id} action={action} isUserHidden />
             ))}
           </Card>
         </Section>

@@ -6,7 +6,7 @@ import { Avatar } from '../../../shared/components/users/Avatar';
 import { ModerationQueueLink } from '../../moderation/components/ModerationQueueLink';
 import { RankCard } from '../../ranks/components/RankCard';
 import { ContactButtons } from './ContactButtons';
-import { ProfileStats } from './ProfileStats';
+import { ProfileStatTiles } from './ProfileStatTiles';
 
 interface ProfileSummaryProps {
   profile: Schema<'Profile'>;
@@ -43,7 +43,7 @@ export function ProfileSummary({ profile, isOwn, onShowFriends }: ProfileSummary
         nextTierMinPoints={profile.nextTierMinPoints}
         onPress={() => navigation.navigate('Ranks')}
       />
-      <ProfileStats profile={profile} onShowFriends={onShowFriends} />
+      <ProfileStatTiles profile={profile} onShowFriends={onShowFriends} />
       {isOwn && profile.role === 'moderator' && <ModerationQueueLink />}
     </View>
   );

@@ -9,12 +9,12 @@ import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
 import { QueryFallback } from '../../../shared/components/states/QueryFallback';
 import { UnavailableState } from '../../../shared/components/states/UnavailableState';
 import { useAccountId } from '../../../shared/session/sessionStore';
-import { useProfile } from '../hooks/useProfile';
+import { useProfileQuery } from '../hooks/useProfileQuery';
 import { EditProfileButton, OwnProfileButtons } from './OwnProfileButtons';
 import { ProfileCover } from './ProfileCover';
 import { ProfileList } from './ProfileList';
 import { ProfileMenuButton } from './ProfileMenuButton';
-import { ProfileSkeleton } from './ProfileSkeleton';
+import { ProfileSummarySkeleton } from './ProfileSummarySkeleton';
 
 /** The scroll offset at which the name has left the screen, so that the header shows it. */
 const nameEndOffset = 140;
@@ -28,7 +28,7 @@ interface ProfileViewProps {
 export function ProfileView({ userId, isTab = false }: ProfileViewProps) {
   const { t } = useTranslation('profile');
   const isOwn = useAccountId() === userId;
-  const query = useProfile(userId);
+  const query = useProfileQuery(userId);
   const profile = query.data;
   const scrollOffset = useSharedValue(0);
   const [isNameHidden, setIsNameHidden] = useState(false);
@@ -62,7 +62,7 @@ export function ProfileView({ userId, isTab = false }: ProfileViewProps) {
         <ScrollContent>
           <QueryFallback
             query={query}
-            skeleton={<ProfileSkeleton />}
+            skeleton={<ProfileSummarySkeleton />}
             unavailable={
               <UnavailableState title={t('unavailable.title')} message={t('unavailable.message')} />
             }

@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { LiveTag } from '../../../shared/components/Tag';
 import { useIsOnline } from '../../../shared/offline/useIsOnline';
 import { useOpenRoom } from '../hooks/useOpenRoom';
-import { useRooms } from '../hooks/useRooms';
+import { useListedRooms } from '../hooks/useListedRooms';
 import { RoomStrip } from './RoomStrip';
 
 /** The largest live room that a friend hosts. Renders nothing if there is none. */
@@ -12,7 +12,7 @@ export function LiveRoomBanner({ className }: { className?: string }) {
   const { t } = useTranslation('rooms');
   const openRoom = useOpenRoom();
   const isOnline = useIsOnline();
-  const room = useRooms({ state: 'live', hostedByFriends: true, limit: 1 }).rooms?.[0];
+  const room = useListedRooms({ state: 'live', hostedByFriends: true, limit: 1 }).rooms?.[0];
 
   if (!room || !isOnline) {
     return null;

@@ -9,7 +9,7 @@ import { Text } from '../../../shared/components/Text';
 import { useIsOnline } from '../../../shared/offline/useIsOnline';
 import { useCommand } from '../hooks/useCommand';
 import { useOpenRoom } from '../hooks/useOpenRoom';
-import { useRooms } from '../hooks/useRooms';
+import { useListedRooms } from '../hooks/useListedRooms';
 import { joinRoom } from '../services/roomSession';
 import { useRoomStore } from '../store/roomStore';
 import type { Room } from '../types';
@@ -62,8 +62,8 @@ export function TopicRoomPanel({
   const { t } = useTranslation('rooms');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const liveRoom = useRooms({ state: 'live', topicId }).rooms?.[0];
-  const nextRoom = useRooms({ state: 'scheduled', topicId, limit: 1 }).rooms?.[0];
+  const liveRoom = useListedRooms({ state: 'live', topicId }).rooms?.[0];
+  const nextRoom = useListedRooms({ state: 'scheduled', topicId, limit: 1 }).rooms?.[0];
 
   if (!isOnline) {
     return null;

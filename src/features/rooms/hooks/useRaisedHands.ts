@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { listRaisedHands } from '../services/hostTools';
-import { roomKeys } from '../services/roomQueries';
+import { roomCacheKeys } from '../services/roomQueries';
 import { selectCanModerate, useRoomStore } from '../store/roomStore';
 
 /** Loads the subjects of the raised hands, which only the host and co-hosts may read. */
@@ -9,7 +9,7 @@ export function useRaisedHands(roomId: string) {
   const canModerate = useRoomStore(selectCanModerate);
   const handQueue = useRoomStore((state) => state.roster.handQueue);
   const { data, refetch } = useQuery({
-    queryKey: roomKeys.raisedHands(roomId),
+    queryKey: roomCacheKeys.raisedHands(roomId),
     queryFn: ({ signal }) => listRaisedHands(roomId, signal),
     enabled: false,
   });

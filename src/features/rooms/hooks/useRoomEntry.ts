@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useIsOnline } from '../../../shared/offline/useIsOnline';
-import { roomKeys } from '../services/roomQueries';
+import { roomCacheKeys } from '../services/roomQueries';
 import { getRoom } from '../services/roomsApi';
 import { joinRoom } from '../services/roomSession';
 import { useRoomStore } from '../store/roomStore';
-import { roomRefetchIntervalMs } from './useRooms';
+import { roomRefetchIntervalMs } from './useListedRooms';
 
 /** Loads the room of a Room screen, and joins it automatically once: as soon as it is live. */
 export function useRoomEntry(roomId: string) {
@@ -19,7 +19,7 @@ export function useRoomEntry(roomId: string) {
   }
 
   const query = useQuery({
-    queryKey: roomKeys.detail(roomId),
+    queryKey: roomCacheKeys.detail(roomId),
     queryFn: ({ signal }) => getRoom(roomId, signal),
     enabled: isFocused && !hasBeenInside,
     refetchInterval: ({ state }) => state.data?.state === 'scheduled' && roomRefetchIntervalMs,

@@ -14,7 +14,7 @@ import { LiveRoomCard } from '../components/list/LiveRoomCard';
 import { RoomListSkeleton } from '../components/list/RoomListSkeleton';
 import { ScheduledRoomCard } from '../components/list/ScheduledRoomCard';
 import { useCategoryOptions } from '../hooks/useCategoryOptions';
-import { useRooms } from '../hooks/useRooms';
+import { useListedRooms } from '../hooks/useListedRooms';
 import { useRoomListStore } from '../store/roomListStore';
 import type { Room } from '../types';
 
@@ -28,7 +28,7 @@ function RoomList() {
   const { t } = useTranslation('rooms');
   const navigation = useNavigation();
   const { state, categoryId } = useRoomListStore();
-  const { query, rooms } = useRooms({ state, categoryId });
+  const { query, rooms } = useListedRooms({ state, categoryId });
   const { options: categories = [] } = useCategoryOptions();
   const openForm = () =>
     navigation.navigate('CreateRoom', { categoryId, isScheduled: state === 'scheduled' });

@@ -4,7 +4,7 @@ import { buildRoom } from '../../../../test/rooms';
 import { startServices } from '../../../../test/startServices';
 import { queryClient } from '../../../shared/api/queryClient';
 import { cancelAllReminders, synchronizeReminders, toggleReminder } from './reminders';
-import { cacheRoom, roomKeys } from './roomQueries';
+import { cacheRoom, roomCacheKeys } from './roomQueries';
 
 const scheduledAt = '2099-03-28T15:30:00Z';
 
@@ -45,7 +45,7 @@ it('restores the room when the server refuses the reminder', async () => {
   server.on('PUT /rooms/{roomId}/reminder', failWith(409, 'roomAlreadyStarted'));
   cacheRoom(room);
   await toggleReminder(room);
-  expect(queryClient.getQueryData(roomKeys.detail(room.id))).toEqual(room);
+  expect(queryClient.getQueryData(roomCacheKeys.detail(room.id))).toEqual(room);
 });
 
 it("replaces the local notifications with those of the server's reminders", async () => {

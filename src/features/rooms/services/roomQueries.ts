@@ -5,7 +5,7 @@ import type { Room } from '../types';
 
 export type RoomFilter = Omit<operations['listRooms']['parameters']['query'], 'cursor'>;
 
-export const roomKeys = {
+export const roomCacheKeys = {
   all: ['rooms'],
   lists: ['rooms', 'list'],
   list: (filter: RoomFilter) => ['rooms', 'list', filter],
@@ -14,14 +14,14 @@ export const roomKeys = {
 };
 
 export function cacheRoom(room: Room): void {
-  queryClient.setQueryData(roomKeys.detail(room.id), room);
+  queryClient.setQueryData(roomCacheKeys.detail(room.id), room);
 }
 
 export function updateCachedRoom(roomId: string, update: (room: Room) => Room): void {
-  updatePagedItem(roomKeys.lists, roomId, update);
-  updateCachedData(roomKeys.detail(roomId), update);
+  updatePagedItem(roomCacheKeys.lists, roomId, update);
+  updateCachedData(roomCacheKeys.detail(roomId), update);
 }
 
 export function invalidateRooms(): void {
-  void queryClient.invalidateQueries({ queryKey: roomKeys.all });
+  void queryClient.invalidateQueries({ queryKey: roomCacheKeys.all });
 }

@@ -2,7 +2,7 @@ import { removePagedItem } from '../../../shared/api/cacheUpdates';
 import { api } from '../../../shared/api/client';
 import type { Schema } from '../../../shared/api/schema';
 import type { Room } from '../types';
-import { cacheRoom, invalidateRooms, roomKeys, type RoomFilter } from './roomQueries';
+import { cacheRoom, invalidateRooms, roomCacheKeys, type RoomFilter } from './roomQueries';
 
 export function listRooms(filter: RoomFilter, cursor?: string, signal?: AbortSignal) {
   return api.get('/rooms', { query: { ...filter, cursor }, signal });
@@ -28,10 +28,10 @@ export function startRoom(roomId: string): Promise<Room> {
 
 export async function deleteRoom(roomId: string): Promise<void> {
   await api.delete('/rooms/{roomId}', { path: { roomId } });
-  removePagedItem(roomKeys.lists, roomId);
+  removePagedItem(roomCacheKeys.lists, roomId);
 }
 
 export async function endRoom(roomId: string): Promise<void> {
   await api.post('/rooms/{roomId}/end', { path: { roomId } });
-  removePagedItem(roomKeys.lists, roomId);
+  removePagedItem(roomCacheKeys.lists, roomId);
 }

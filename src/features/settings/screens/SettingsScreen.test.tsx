@@ -15,7 +15,7 @@ it('shows the app version', () => {
 
 it.each([
   ['Notifications', 'AlertSettings'],
-  ['Blocked users', 'BlockedUsers'],
+  ['Blocked users', 'BlockList'],
   ['Community rules', 'CommunityRules'],
   ['Privacy notice', 'Privacy'],
   ['Delete account', 'DeleteAccount'],

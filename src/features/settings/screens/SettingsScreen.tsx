@@ -33,7 +33,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             <SettingsRow
               icon="ban"
               title={t('blockedUsers')}
-              onPress={() => navigation.navigate('BlockedUsers')}
+              onPress={() => navigation.navigate('BlockList')}
             />
           </Card>
         </Section>

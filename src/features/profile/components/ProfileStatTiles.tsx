@@ -36,12 +36,12 @@ function StatTile({ icon, value, caption, label = `${value} ${caption}`, onPress
   );
 }
 
-interface ProfileStatsProps {
+interface ProfileStatTilesProps {
   profile: Schema<'Profile'>;
   onShowFriends: () => void;
 }
 
-export function ProfileStats({ profile, onShowFriends }: ProfileStatsProps) {
+export function ProfileStatTiles({ profile, onShowFriends }: ProfileStatTilesProps) {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
   const { user, trophyCount, friendCount, weeklyRank } = profile;

@@ -2,15 +2,15 @@ import { useFocusEffect } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
-import { roomKeys, type RoomFilter } from '../services/roomQueries';
+import { roomCacheKeys, type RoomFilter } from '../services/roomQueries';
 import { listRooms } from '../services/roomsApi';
 
 export const roomRefetchIntervalMs = 15_000;
 
 /** Lists rooms, and keeps the list current while its screen is visible. */
-export function useRooms(filter: RoomFilter) {
+export function useListedRooms(filter: RoomFilter) {
   const query = usePagedQuery({
-    queryKey: roomKeys.list(filter),
+    queryKey: roomCacheKeys.list(filter),
     fetchPage: (cursor, signal) => listRooms(filter, cursor, signal),
   });
   const { data, refetch } = query;

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { persistedQuery } from '../../../shared/offline/queryPersistence';
-import { messageKeys } from '../services/messageCache';
+import { messageCacheKeys } from '../services/messageCache';
 import { getUnreadMessageCount } from '../services/messagesApi';
 
-export function useUnreadMessageCount(): number {
+export function useUnreadMessageTotal(): number {
   const { data } = useQuery({
     ...persistedQuery,
-    queryKey: messageKeys.unreadCount,
+    queryKey: messageCacheKeys.unreadCount,
     queryFn: getUnreadMessageCount,
   });
   return data?.count ?? 0;

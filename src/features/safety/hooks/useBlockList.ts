@@ -10,11 +10,11 @@ import { listBlockedUsers, unblockUser } from '../services/safetyApi';
 
 const queryKey = ['blockedUsers'];
 
-export function useBlockedUsers() {
+export function useBlockList() {
   return usePagedQuery({ queryKey, fetchPage: listBlockedUsers });
 }
 
-export function useUnblock(user: Schema<'UserSummary'>) {
+export function useUnblockConfirmation(user: Schema<'UserSummary'>) {
   const { t } = useTranslation('safety');
   const name = user.displayName;
   const { mutate, isPending } = useMutation({

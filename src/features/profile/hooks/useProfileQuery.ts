@@ -6,7 +6,7 @@ import { getProfileKey } from '../services/profileCache';
 import { getProfile } from '../services/profileApi';
 
 /** A profile stays mounted under other screens, so it loads only while it has the focus. */
-export function useProfile(userId: string) {
+export function useProfileQuery(userId: string) {
   const isOwn = useAccountId() === userId;
   return useQuery({
     ...(isOwn ? persistedQuery : {}),

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { Schema } from '../../../shared/api/schema';
 import { usePagedQuery } from '../../../shared/api/usePagedQuery';
 import { useQueuedWrites } from '../../../shared/offline/useQueuedWrites';
-import { messageKeys } from '../services/messageCache';
+import { messageCacheKeys } from '../services/messageCache';
 import { listConversations } from '../services/messagesApi';
 import { type QueuedMessage, sendMessageWrite } from '../services/sendMessageWrite';
 
@@ -28,9 +28,9 @@ function buildListItems(
   );
 }
 
-export function useConversations() {
+export function useConversationList() {
   const query = usePagedQuery({
-    queryKey: messageKeys.conversations,
+    queryKey: messageCacheKeys.conversations,
     fetchPage: listConversations,
     isPersisted: true,
   });

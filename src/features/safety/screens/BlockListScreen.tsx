@@ -8,11 +8,11 @@ import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { UserListSkeleton } from '../../../shared/components/states/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { UserRow } from '../../../shared/components/users/UserRow';
-import { useBlockedUsers, useUnblock } from '../hooks/useBlockedUsers';
+import { useBlockList, useUnblockConfirmation } from '../hooks/useBlockList';
 
 function BlockedUserRow({ user }: { user: Schema<'UserSummary'> }) {
   const { t } = useTranslation('safety');
-  const { confirmUnblock, isPending } = useUnblock(user);
+  const { confirmUnblock, isPending } = useUnblockConfirmation(user);
   return (
     <UserRow
       user={user}
@@ -33,9 +33,9 @@ function BlockedUserRow({ user }: { user: Schema<'UserSummary'> }) {
   );
 }
 
-export function BlockedUsersScreen() {
+export function BlockListScreen() {
   const { t } = useTranslation('safety');
-  const query = useBlockedUsers();
+  const query = useBlockList();
 
   return (
     <Screen header={<DetailHeader title={t('blockedUsers.title')} />}>

@@ -17,13 +17,13 @@ const tiles: Record<Schema<'ModerationActionType'>, { icon: IconName; color: Col
   liftSuspension: { icon: 'lock-open', color: 'accentTeal' },
 };
 
-interface ActionRowProps {
+interface ModerationActionRowProps {
   action: Schema<'ModerationAction'>;
   /** Omits the affected user's name, for a list about one user. */
   isUserHidden?: boolean;
 }
 
-export function ActionRow({ action, isUserHidden = false }: ActionRowProps) {
+export function ModerationActionRow({ action, isUserHidden = false }: ModerationActionRowProps) {
   const { t } = useTranslation(['moderation', 'safety']);
   const outcome = describeOutcome(action);
   const facts = [

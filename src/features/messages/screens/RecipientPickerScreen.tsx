@@ -8,7 +8,7 @@ import type { ScreenProps } from '../../../shared/navigation/types';
 import { SuggestedPeers } from '../components/SuggestedPeers';
 import { UserSearchResults } from '../components/UserSearchResults';
 
-export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>) {
+export function RecipientPickerScreen({ navigation }: ScreenProps<'RecipientPicker'>) {
   const { t } = useTranslation('messages');
   const [text, setText] = useState('');
   const openThread = (user: Schema<'UserSummary'>) =>

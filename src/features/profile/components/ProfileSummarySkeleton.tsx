@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Skeleton, SkeletonGroup } from '../../../shared/components/states/Skeleton';
 
-export function ProfileSkeleton() {
+export function ProfileSummarySkeleton() {
   return (
     <SkeletonGroup>
       <View className="items-center gap-3 pb-1 pt-2">
