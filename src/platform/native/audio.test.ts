@@ -51,6 +51,23 @@ it('disables the remote tracks when playback is disabled', async () => {
   expect(remoteTrack.enabled).toBe(false);
 });
 
+it('reports only the connected, disconnected and failed states', async () => {
+  const { audio, peer } = setUpAudio();
+  const listener = jest.fn();
+  await audio.createListenConnection(1, listener);
+  for (const state of ['connecting', 'connected', 'disconnected', 'failed', 'closed']) {
+    peer.connectionState = state;
+    peer.onconnectionstatechange();
+  }
+  expect(listener.mock.calls).toEqual([['connected'], ['disconnected'], ['failed']]);
+});
+
+it('publishes the microphone on a send-only transceiver', async () => {
+  const { audio, peer } = setUpAudio();
+  await audio.createPublishConnection(jest.fn());
+  expect(peer.addTransceiver.mock.calls).toEqual([['track', { direction: 'sendonly' }]]);
+});
+
 it('closes the peer connection and releases the microphone on close', async () => {
   const { audio, peer, microphone } = setUpAudio();
   const connection = await audio.createPublishConnection(jest.fn());
@@ -64,6 +81,22 @@ it('releases the microphone when the offer fails', async () => {
   peer.setLocalDescription.mockRejectedValue(new Error('invalid state'));
   await expect(audio.createPublishConnection(jest.fn())).rejects.toThrow('invalid state');
   expect(microphone.release).toHaveBeenCalled();
+});
+
+it('does not open the microphone when the peer connection cannot be created', async () => {
+  const { audio } = setUpAudio();
+  jest.mocked(RTCPeerConnection).mockImplementationOnce(() => {
+    throw new Error('initialization failed');
+  });
+  await expect(audio.createPublishConnection(jest.fn())).rejects.toThrow('initialization failed');
+  expect(mediaDevices.getUserMedia).not.toHaveBeenCalled();
+});
+
+it('closes the peer connection when the microphone fails to open', async () => {
+  const { audio, peer } = setUpAudio();
+  jest.mocked(mediaDevices.getUserMedia).mockRejectedValue(new Error('permission denied'));
+  await expect(audio.createPublishConnection(jest.fn())).rejects.toThrow('permission denied');
+  expect(peer.close).toHaveBeenCalled();
 });
 
 it('starts the foreground service with the media playback type only', async () => {
@@ -80,10 +113,23 @@ it('adds the microphone service type when publishing', async () => {
 
 it('stops the service after a start that is still pending', async () => {
   const { audio } = setUpAudio();
-  await Promise.all([audio.startSession(notice), audio.stopSession()]);
+  const stopped = new Promise((resolve) => {
+    jest.mocked(notifee.createChannel).mockImplementationOnce(() => {
+      resolve(audio.stopSession());
+      return new Promise(setImmediate);
+    });
+  });
+  await Promise.all([audio.startSession(notice), stopped]);
   const [startOrder] = jest.mocked(notifee.displayNotification).mock.invocationCallOrder;
   const [stopOrder] = jest.mocked(notifee.stopForegroundService).mock.invocationCallOrder;
   expect(stopOrder).toBeGreaterThan(startOrder);
+});
+
+it('keeps the service running when a session starts directly after a stop', async () => {
+  const { audio } = setUpAudio();
+  await audio.startSession(notice);
+  await Promise.all([audio.stopSession(), audio.startSession({ ...notice, title: 'Full-time' })]);
+  expect(notifee.stopForegroundService).not.toHaveBeenCalled();
 });
 
 it('abandons the audio focus when the session stops', async () => {

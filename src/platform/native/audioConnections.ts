@@ -66,6 +66,11 @@ export async function createListenConnection(
 export async function createPublishConnection(
   onStateChange: AudioStateListener,
 ): Promise<AudioConnection> {
-  const microphone = await mediaDevices.getUserMedia({ audio: true });
-  return createOffer(createPeerConnection(onStateChange), microphone);
+  // The constructor can throw, so it runs while there is no microphone to release.
+  const peer = createPeerConnection(onStateChange);
+  const microphone = await mediaDevices.getUserMedia({ audio: true }).catch((error: unknown) => {
+    peer.close();
+    throw error;
+  });
+  return createOffer(peer, microphone);
 }

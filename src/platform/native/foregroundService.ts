@@ -47,19 +47,23 @@ export function createForegroundService(): ForegroundService {
   const enqueue = createTaskQueue();
 
   return {
-    start: (notice) =>
-      enqueue(() => {
-        currentNotice = notice;
-        return displayNotice([FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK]);
-      }),
+    start(notice) {
+      currentNotice = notice;
+      return enqueue(() => displayNotice([FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK]));
+    },
     addMicrophoneType: () =>
       enqueue(() =>
         displayNotice([FOREGROUND_SERVICE_TYPE_MEDIA_PLAYBACK, FOREGROUND_SERVICE_TYPE_MICROPHONE]),
       ),
-    stop: () =>
-      enqueue(() => {
-        currentNotice = undefined;
-        return notifee.stopForegroundService();
-      }),
+    stop() {
+      currentNotice = undefined;
+      return enqueue(async () => {
+        // A switch of rooms keeps the service: Android kills an app whose service stops while a
+        // start request is pending.
+        if (!currentNotice) {
+          await notifee.stopForegroundService();
+        }
+      });
+    },
   };
 }
