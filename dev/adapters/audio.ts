@@ -4,7 +4,6 @@ import {
   type AudioConnection,
   type AudioStateListener,
 } from '../../src/platform/audio';
-import type { Permissions } from '../../src/platform/permissions';
 
 function createPeerConnection(onStateChange: AudioStateListener): RTCPeerConnection {
   const peer = new RTCPeerConnection({ bundlePolicy: 'max-bundle' });
@@ -28,7 +27,7 @@ async function createOffer(peer: RTCPeerConnection, release: () => void): Promis
   };
 }
 
-function stopTracks(stream: MediaStream): void {
+export function stopTracks(stream: MediaStream): void {
   stream.getTracks().forEach((track) => track.stop());
 }
 
@@ -57,20 +56,4 @@ export const audio: Audio = {
   startSession: () => Promise.resolve(),
   stopSession: () => Promise.resolve(),
   subscribeToInterruptions: () => () => undefined,
-};
-
-export const permissions: Permissions = {
-  // A browser prompts for the microphone only through getUserMedia.
-  requestMicrophone: () =>
-    navigator.mediaDevices.getUserMedia({ audio: true }).then(
-      (stream) => {
-        stopTracks(stream);
-        return true;
-      },
-      () => false,
-    ),
-  openSettings() {
-    window.alert('Allow access in the site settings of your browser.');
-    return Promise.resolve();
-  },
 };

@@ -1,13 +1,15 @@
 import { version } from '../../package.json';
 import type { Platform } from '../../src/platform/platform';
-import { audio, permissions } from './audio';
+import { audio } from './audio';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { files } from './files';
 import { imagePicker, imageResizer, privateImages } from './images';
+import { keychain } from './keychain';
 import { locale } from './locale';
 import { network } from './network';
 import { notifications } from './notifications';
-import { keychain, storage } from './storage';
+import { permissions } from './permissions';
+import { storage } from './storage';
 
 const copyText = (text: string) => navigator.clipboard.writeText(text);
 

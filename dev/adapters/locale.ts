@@ -1,7 +1,6 @@
 import type { Locale } from '../../src/platform/locale';
 
 export const locale: Locale = {
-  getLanguageTag: () => navigator.language,
   getRegionCode: () => new Intl.Locale(navigator.language).maximize().region ?? 'GB',
   uses24HourClock: () =>
     !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12,

@@ -1,4 +1,3 @@
-import type { Keychain } from '../../src/platform/keychain';
 import type { KeyValueStore, Storage } from '../../src/platform/storage';
 
 /** Opens a store whose localStorage keys have the form `<name>/<key>`. */
@@ -24,11 +23,3 @@ function openStore(name: string): KeyValueStore {
 }
 
 export const storage: Storage = { openStore };
-
-const keychainStore = openStore('keychain');
-
-export const keychain: Keychain = {
-  getToken: () => keychainStore.getItem('token'),
-  setToken: (token) => keychainStore.setItem('token', token),
-  deleteToken: () => keychainStore.removeItem('token'),
-};

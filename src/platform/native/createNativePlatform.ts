@@ -2,14 +2,17 @@ import { serverUrl } from '../../../app.json';
 import { version } from '../../../package.json';
 import type { Platform } from '../platform';
 import { createAudio } from './audio';
-import { clipboard, haptics, locale, share } from './device';
+import { clipboard } from './clipboard';
 import { files } from './files';
+import { haptics } from './haptics';
 import { imagePicker, imageResizer, privateImages } from './images';
 import { keychain } from './keychain';
+import { locale } from './locale';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { permissions } from './permissions';
+import { share } from './share';
 import { storage } from './storage';
 
 /** Registers background handlers, so call it once, at the top level of the entry point. */

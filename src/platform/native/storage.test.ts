@@ -17,3 +17,31 @@ it('applies a removal after the slower write that preceded it', async () => {
 
   expect(values.has('reply')).toBe(false);
 });
+
+it('runs a read after the preceding write has failed', async () => {
+  jest.mocked(createAsyncStorage).mockReturnValue({
+    setItem: () => Promise.reject(new Error('disk full')),
+    getItem: async () => 'Hello',
+  });
+  const store = storage.openStore('drafts');
+
+  const [, actual] = await Promise.allSettled([
+    store.setItem('reply', 'Hi'),
+    store.getItem('reply'),
+  ]);
+
+  expect(actual).toEqual({ status: 'fulfilled', value: 'Hello' });
+});
+
+it('opens a separate database for each store name', async () => {
+  jest
+    .mocked(createAsyncStorage)
+    .mockImplementation((name) => ({ getAllKeys: async () => [name] }));
+
+  const actual = await Promise.all([
+    storage.openStore('drafts').getAllKeys(),
+    storage.openStore('queries').getAllKeys(),
+  ]);
+
+  expect(actual).toEqual([['drafts'], ['queries']]);
+});
