@@ -19,6 +19,7 @@ import (
 const (
 	closeUnauthenticated = 4401
 	closeTooSlow         = 4408
+	closeTooManySockets  = 4409
 	closeTooManyMessages = 4429
 )
 

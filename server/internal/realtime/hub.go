@@ -30,6 +30,9 @@ const (
 
 	// refreshInterval bounds the delay that a lost wake-up causes.
 	refreshInterval = 5 * time.Second
+	// maxConnectionsPerUser covers several devices, and the sockets that they lose on a network change,
+	// which stay open until heartbeatTimeout.
+	maxConnectionsPerUser = 20
 )
 
 var openSocketCount = promauto.NewGauge(prometheus.GaugeOpts{
@@ -129,11 +132,17 @@ func (h *Hub) startGoroutine(work func()) bool {
 	return true
 }
 
-func (h *Hub) addConnection(connection *Connection) {
+// addConnection reports false if the user already has maxConnectionsPerUser on this instance. Closing
+// the oldest instead would make the user's devices disconnect each other in a loop.
+func (h *Hub) addConnection(connection *Connection) bool {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	if len(h.userConnections[connection.Session.UserID]) >= maxConnectionsPerUser {
+		return false
+	}
 	addToSet(h.userConnections, connection.Session.UserID, connection)
 	openSocketCount.Inc()
+	return true
 }
 
 func (h *Hub) removeConnection(connection *Connection) {

@@ -61,14 +61,18 @@ func (h *Hub) serveSocket(socket *websocket.Conn) {
 		return
 	}
 
-	h.addConnection(connection)
+	if !h.addConnection(connection) {
+		h.closeSocket(socket, closeTooManySockets)
+		return
+	}
 	defer h.removeConnection(connection)
-	// An event that committed before addConnection woke nobody.
+	// This writes the ready message, and any event that committed before addConnection.
 	connection.scheduleEventDelivery()
 	connection.Close(h.readMessages(connection))
 }
 
-// acceptConnection reads the authenticate message and queues the ready message.
+// acceptConnection reads the authenticate message. It queues the ready message without writing it,
+// because a client resets its reconnect delay on receiving one.
 func (h *Hub) acceptConnection(socket *websocket.Conn) (*Connection, error) {
 	encoded, err := readMessage(socket, authenticationTimeout)
 	if err != nil {
@@ -97,9 +101,11 @@ func (h *Hub) acceptConnection(socket *websocket.Conn) (*Connection, error) {
 		return nil, err
 	}
 
-	connection := &Connection{ID: uuid.New(), Session: session, hub: h, socket: socket, blockedUserIDs: states[0].BlockedUserIDs}
+	connection := &Connection{
+		ID: uuid.New(), Session: session, hub: h, socket: socket,
+		queue: []Frame{EncodeFrame(ready)}, blockedUserIDs: states[0].BlockedUserIDs,
+	}
 	connection.lastEventID.Store(ready.LastEventID)
-	connection.Send(ready)
 	return connection, nil
 }
 
