@@ -28,6 +28,8 @@ const (
 	unattachedLifetime = 24 * time.Hour
 	// maxUnattachedCount bounds what one user can store without posting it: two full albums.
 	maxUnattachedCount = 200
+	// saveTimeout makes a media store that hangs fail an upload long before the request's own timeout.
+	saveTimeout = 10 * time.Second
 
 	// The url and thumbnail_url columns repeat these suffixes.
 	imageSuffix     = ".jpg"
@@ -74,19 +76,8 @@ func (s *Service) StoreImage(ctx context.Context, ownerID, id uuid.UUID, upload 
 		return api.Image{}, err
 	}
 
-	// The files come first, so that no row points at a missing file.
-	key := rand.Text()
-	if err := s.writeFiles(ctx, key, converted); err != nil {
-		s.discardFiles(ctx, key)
-		return api.Image{}, newStorageError(ctx, err)
-	}
-	isInserted, err := insertImage(ctx, s.db, ownerID, id, key, converted)
-	if err != nil {
-		// The insert may have committed, so the files stay.
-		return api.Image{}, fmt.Errorf("insert image %s: %w", id, err)
-	}
-	if !isInserted {
-		s.discardFiles(ctx, key)
+	if err := s.saveImage(ctx, ownerID, id, converted); err != nil {
+		return api.Image{}, err
 	}
 
 	stored, err := findOwnImage(ctx, s.db, ownerID, id)
@@ -97,6 +88,28 @@ func (s *Service) StoreImage(ctx context.Context, ownerID, id uuid.UUID, upload 
 		return api.Image{}, apierror.IDConflict(id)
 	}
 	return *stored, nil
+}
+
+// saveImage writes the files and then the row, so that no row points at a missing file. It ignores a
+// client's disconnect, which would leave files that no row names and that nothing deletes.
+func (s *Service) saveImage(ctx context.Context, ownerID, id uuid.UUID, converted convertedImage) error {
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), saveTimeout)
+	defer cancel()
+
+	key := rand.Text()
+	if err := s.writeFiles(ctx, key, converted); err != nil {
+		s.discardFiles(ctx, key)
+		return newStorageError(ctx, err)
+	}
+	isInserted, err := insertImage(ctx, s.db, ownerID, id, key, converted)
+	if err != nil {
+		// The insert may have committed, so the files stay.
+		return fmt.Errorf("insert image %s: %w", id, err)
+	}
+	if !isInserted {
+		s.discardFiles(ctx, key)
+	}
+	return nil
 }
 
 // OpenImageFile opens an image or thumbnail that viewer may download.
@@ -160,6 +173,9 @@ func (s *Service) discardFiles(ctx context.Context, key string) {
 }
 
 func newStorageError(ctx context.Context, cause error) *apierror.Error {
-	slog.ErrorContext(ctx, "the media store failed", "error", cause)
+	// A client that scrolls past an image cancels its download.
+	if !errors.Is(cause, context.Canceled) {
+		slog.ErrorContext(ctx, "the media store failed", "error", cause)
+	}
 	return apierror.New(http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "the media store is unavailable")
 }

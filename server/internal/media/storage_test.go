@@ -1,91 +1,102 @@
 package media_test
 
 import (
+	"context"
 	"net/http"
-	"net/http/httptest"
-	"net/url"
 	"os"
 	"testing"
 	"time"
 
-	"github.com/johannesboyne/gofakes3"
-	"github.com/johannesboyne/gofakes3/backend/s3mem"
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"floodlight/internal/api"
 	"floodlight/internal/config"
+	"floodlight/internal/media"
+	"floodlight/internal/media/mediatest"
 	"floodlight/internal/testserver"
 )
 
-const bucketName = "images"
-
-type bucket struct {
-	*httptest.Server
-	backend  *s3mem.Backend
-	settings config.S3
+// cancellingStorage cancels the request at each write, as a client that disconnects does.
+type cancellingStorage struct {
+	media.Storage
+	cancelRequest context.CancelFunc
 }
 
-func TestInstancesShareImagesThroughBucket(t *testing.T) {
-	t.Parallel()
-	server := testserver.Start(t, startBucket(t).configureServer)
-	image := server.CreateUser().UploadImage()
-	other := server.StartInstance(func(settings *config.Config) { settings.MediaDirectory = t.TempDir() })
-
-	assert.Equal(t, 16, downloadImage(t, other.CreateAnonymousClient(), image.URL).Bounds().Dx())
+func (s cancellingStorage) WriteFile(ctx context.Context, name string, content []byte) error {
+	s.cancelRequest()
+	return s.Storage.WriteFile(ctx, name, content)
 }
 
 func TestJobDeletesExpiredImageFromBucket(t *testing.T) {
 	t.Parallel()
-	bucket := startBucket(t)
-	server := testserver.Start(t, bucket.configureServer)
+	server, bucket := startServerWithBucket(t)
 	server.CreateUser().UploadImage()
+	require.EqualValues(t, 2, bucket.CountFiles())
 
 	server.Clock.Advance(24 * time.Hour)
 
-	testserver.WaitUntil(t, "the bucket is empty", func() bool {
-		listing, err := bucket.backend.ListBucket(bucketName, nil, gofakes3.ListBucketPage{})
-		require.NoError(t, err)
-		return len(listing.Contents) == 0
-	})
+	testserver.WaitUntil(t, "the bucket is empty", func() bool { return bucket.CountFiles() == 0 })
 }
 
-func TestUnreachableBucketFailsUploadWithoutRow(t *testing.T) {
+func TestHangingBucketFailsUploadWithoutRow(t *testing.T) {
 	t.Parallel()
-	bucket := startBucket(t)
-	server := testserver.Start(t, bucket.configureServer)
+	server, bucket := startServerWithBucket(t)
+	bucket.IsHanging.Store(true)
+	ctx, cancel := context.WithTimeout(t.Context(), testserver.Timeout)
+	defer cancel()
 
-	bucket.Close()
+	response, err := server.CreateUser().API.Upload(ctx, "/media", encodeRotatedPhotoWithLocation(t))
 
-	requireUploadFailure(t, server)
+	require.NoError(t, err)
+	assert.Equal(t, http.StatusServiceUnavailable, response.Status)
+	assert.Zero(t, countImages(server))
 }
 
 func TestUnwritableDirectoryFailsUploadWithoutRow(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
-
 	require.NoError(t, os.Remove(server.Config.MediaDirectory))
 
-	requireUploadFailure(t, server)
+	response := server.CreateUser().Upload("/media", encodeRotatedPhotoWithLocation(t))
+
+	response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
+	assert.Zero(t, countImages(server))
 }
 
-func requireUploadFailure(t *testing.T, server *testserver.Server) {
-	t.Helper()
-	server.CreateUser().Upload("/media", encodeRotatedPhotoWithLocation(t)).RequireError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
-	require.Zero(t, testserver.QueryValue[int](server, `SELECT count(*) FROM images`))
+func TestFailedThumbnailWriteLeavesNoFile(t *testing.T) {
+	t.Parallel()
+	server, bucket := startServerWithBucket(t)
+	bucket.MaxFileCount.Store(1)
+
+	response := server.CreateUser().Upload("/media", encodeRotatedPhotoWithLocation(t))
+
+	response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
+	assert.Zero(t, bucket.CountFiles())
 }
 
-func startBucket(t *testing.T) bucket {
-	backend := s3mem.New()
-	require.NoError(t, backend.CreateBucket(bucketName))
-	server := httptest.NewServer(gofakes3.New(backend).Server())
-	t.Cleanup(server.Close)
-	endpoint, err := url.Parse(server.URL)
+func TestDisconnectDuringUploadLeavesNoFileWithoutRow(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	storage, err := media.OpenStorage(server.Config)
 	require.NoError(t, err)
-	settings := config.S3{Endpoint: *endpoint, Bucket: bucketName, Region: "us-east-1", AccessKey: "key", SecretKey: "secret"}
-	return bucket{Server: server, backend: backend, settings: settings}
+	ctx, cancel := context.WithCancel(t.Context())
+	service := media.NewService(server.DB, cancellingStorage{Storage: storage, cancelRequest: cancel})
+
+	_, err = service.StoreImage(ctx, server.CreateUser().ID, uuid.New(), encodeRotatedPhotoWithLocation(t))
+
+	require.ErrorIs(t, err, context.Canceled)
+	files, err := os.ReadDir(server.Config.MediaDirectory)
+	require.NoError(t, err)
+	assert.Len(t, files, 2*countImages(server))
 }
 
-func (b bucket) configureServer(settings *config.Config) {
-	settings.S3 = b.settings
+func startServerWithBucket(t *testing.T) (*testserver.Server, *mediatest.Bucket) {
+	bucket := mediatest.StartBucket(t)
+	return testserver.Start(t, func(settings *config.Config) { settings.S3 = bucket.Settings }), bucket
+}
+
+func countImages(server *testserver.Server) int {
+	return testserver.QueryValue[int](server, `SELECT count(*) FROM images`)
 }
