@@ -1,13 +1,18 @@
 package sfu
 
 import (
+	"errors"
 	"fmt"
+	"log/slog"
 	"net"
 	"net/netip"
+	"time"
 
 	"github.com/pion/transport/v5"
 	"github.com/pion/transport/v5/stdnet"
 )
+
+const acceptRetryDelay = 500 * time.Millisecond
 
 // Pion derives its candidates from the host's interfaces and the sockets' local addresses, which are
 // private behind NAT. The types in this file show it the public address instead, so that an answer
@@ -54,12 +59,20 @@ func listenTCP(bindAddress netip.AddrPort, publicIP netip.Addr) (*publicListener
 
 func (l *publicListener) Addr() net.Addr { return l.publicAddress }
 
+// Accept fails only once the listener is closed. Pion stops accepting after any error, even a
+// temporary one such as EMFILE.
 func (l *publicListener) Accept() (net.Conn, error) {
-	connection, err := l.Listener.Accept()
-	if err != nil {
-		return nil, err
+	for {
+		connection, err := l.Listener.Accept()
+		if err == nil {
+			return &publicConn{Conn: connection, publicAddress: l.publicAddress}, nil
+		}
+		if errors.Is(err, net.ErrClosed) {
+			return nil, err
+		}
+		slog.Warn("accepting an audio connection failed", "error", err)
+		time.Sleep(acceptRetryDelay)
 	}
-	return &publicConn{Conn: connection, publicAddress: l.publicAddress}, nil
 }
 
 type publicConn struct {
