@@ -10,6 +10,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"time"
 
 	"github.com/google/uuid"
@@ -79,7 +80,7 @@ func (r *Runner) addJob(added job, handle func(ctx context.Context, id uuid.UUID
 	r.handlers.HandleFunc(added.name, func(ctx context.Context, task *asynq.Task) error {
 		id, err := uuid.FromBytes(task.Payload())
 		if err == nil {
-			err = handle(ctx, id)
+			err = runHandler(ctx, handle, id)
 		}
 		if err != nil {
 			slog.ErrorContext(ctx, "task failed", "job", added.name, "id", id, "error", err)
@@ -87,6 +88,16 @@ func (r *Runner) addJob(added job, handle func(ctx context.Context, id uuid.UUID
 		// Reporting success releases the uniqueness lock, so that the next poll retries.
 		return nil
 	})
+}
+
+// runHandler returns a panic as an error. asynq would recover it and log it only below FatalLevel.
+func runHandler(ctx context.Context, handle func(ctx context.Context, id uuid.UUID) error, id uuid.UUID) (err error) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+		}
+	}()
+	return handle(ctx, id)
 }
 
 // Run works until ctx is cancelled. It starts without Redis and recovers when Redis returns.
