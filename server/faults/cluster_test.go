@@ -17,6 +17,7 @@ import (
 	"floodlight/internal/api"
 	"floodlight/internal/auth"
 	"floodlight/internal/database"
+	"floodlight/internal/media/mediatest"
 	"floodlight/internal/pubsub"
 	"floodlight/internal/testserver"
 )
@@ -28,6 +29,7 @@ type cluster struct {
 	t         *testing.T
 	db        *database.DB
 	redis     *redisServer
+	bucket    *mediatest.Bucket
 	sms       *fakes.SmsSender
 	push      *fakes.PushSender
 	issuer    logins.Issuer
@@ -58,7 +60,7 @@ func createCluster(t *testing.T) *cluster {
 }
 
 func createClusterOn(t *testing.T, databaseURL string) *cluster {
-	c := &cluster{t: t, redis: startRedis(t), sms: &fakes.SmsSender{}, push: &fakes.PushSender{}}
+	c := &cluster{t: t, redis: startRedis(t), bucket: mediatest.StartBucket(t), sms: &fakes.SmsSender{}, push: &fakes.PushSender{}}
 	var err error
 	c.db, err = database.Open(t.Context(), databaseURL, clockwork.NewRealClock(), pubsub.NewLocalBus())
 	require.NoError(t, err)
@@ -73,7 +75,10 @@ func createClusterOn(t *testing.T, databaseURL string) *cluster {
 		"TOKEN_SECRET":             secret,
 		"SMS_GATEWAY_URL":          gateway.URL + "/sms",
 		"PUSH_GATEWAY_URL":         gateway.URL + "/push",
-		"MEDIA_DIRECTORY":          t.TempDir(),
+		"S3_ENDPOINT":              c.bucket.Settings.Endpoint.String(),
+		"S3_BUCKET":                c.bucket.Settings.Bucket,
+		"S3_ACCESS_KEY":            c.bucket.Settings.AccessKey,
+		"S3_SECRET_KEY":            c.bucket.Settings.SecretKey,
 		"AUDIO_UDP_PORT":           "0",
 		"AUDIO_TCP_PORT":           "0",
 		"USER_REQUESTS_PER_MINUTE": "1000000",
@@ -136,8 +141,4 @@ func (c *cluster) waitForSubscribers(count int64) {
 	testserver.WaitUntil(c.t, "the instances subscribe", func() bool {
 		return client.PubSubNumSub(c.t.Context(), channel).Val()[channel] == count
 	})
-}
-
-func getCategoryID(user *testserver.Client) api.ID {
-	return testserver.Decode[api.CategoryList](user.Get("/categories")).Items[0].ID
 }

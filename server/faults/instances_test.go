@@ -17,7 +17,7 @@ func TestMessageReachesUserOnAnotherInstance(t *testing.T) {
 	recipient := second.createUser()
 	socket := recipient.Connect()
 
-	expected := sendMessage(first.createUser(), recipient)
+	expected := first.createUser().SendMessage(recipient, "Two spare seats").ID
 
 	assert.Equal(t, []uuid.UUID{expected}, readMessageIDs(socket, 1))
 }
@@ -34,11 +34,23 @@ func TestNotificationReachesUserOnAnotherInstance(t *testing.T) {
 	assert.Equal(t, api.NotificationTypeFriendRequest, actual.Notification.Type)
 }
 
+func TestImageReachesUserOnAnotherInstance(t *testing.T) {
+	t.Parallel()
+	first, second := startTwoInstances(t)
+	sender, recipient := first.createUser(), second.createUser()
+	imageURL := sender.SendImageMessage(recipient, "The away end").Image.URL
+
+	actual := recipient.Get(imageURL)
+
+	actual.RequireSuccess()
+	assert.Equal(t, sender.Get(imageURL).Body, actual.Body)
+}
+
 func TestAudioReachesListenerOnAnotherInstance(t *testing.T) {
 	t.Parallel()
 	first, second := startTwoInstances(t)
 	room, listener := first.createRoom(), second.createUser()
-	listener.Put(room.path+"/me", nil).RequireSuccess()
+	listener.JoinRoom(room.id)
 
 	room.startSpeaking(room.host).SendUntilReceived(t, "speech", room.startListening(listener))
 }
@@ -46,8 +58,8 @@ func TestAudioReachesListenerOnAnotherInstance(t *testing.T) {
 func TestAnotherInstanceTakesOverAudioOfKilledInstance(t *testing.T) {
 	t.Parallel()
 	first, second := startTwoInstances(t)
-	room, listener := first.createRoom(), first.createUser()
-	listener.Put(room.path+"/me", nil).RequireSuccess()
+	load, room, listener := second.startWriteLoad(), first.createRoom(), first.createUser()
+	listener.JoinRoom(room.id)
 	room.startSpeaking(room.host).SendUntilReceived(t, "before", room.startListening(listener))
 
 	first.kill()
@@ -56,6 +68,7 @@ func TestAnotherInstanceTakesOverAudioOfKilledInstance(t *testing.T) {
 	recorder := room.startListening(second.moveUser(listener))
 	room.startSpeaking(second.moveUser(room.host)).SendUntilReceived(t, "after", recorder)
 	t.Logf("audio was back %s after the kill", time.Since(killedAt))
+	load.finishAndVerify()
 }
 
 func startTwoInstances(t *testing.T) (first, second *instance) {

@@ -23,15 +23,13 @@ type room struct {
 }
 
 func (i *instance) createRoom() room {
-	id, host := uuid.New(), i.createUser()
-	created := room{cluster: i.cluster, id: id, path: "/rooms/" + id.String(), host: host}
-	host.Post("/rooms", api.CreateRoomRequest{ID: id, CategoryID: getCategoryID(host), Title: "Half-time"}).RequireSuccess()
-	host.Put(created.path+"/me", nil).RequireSuccess()
-	return created
+	host := i.createUser()
+	id := host.OpenRoom("Half-time").ID
+	return room{cluster: i.cluster, id: id, path: "/rooms/" + id.String(), host: host}
 }
 
 func (r room) addSpeaker(user *testserver.Client) {
-	user.Put(r.path+"/me", nil).RequireSuccess()
+	user.JoinRoom(r.id)
 	user.Put(r.path+"/me/hand", api.RaiseHandRequest{}).RequireSuccess()
 	r.host.Put(r.getParticipantPath(user)+"/role", api.SetRoomRoleRequest{Role: api.AssignableRoomRoleSpeaker}).RequireSuccess()
 }

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"floodlight/dev/apiclient"
 	"floodlight/dev/logins"
 	"floodlight/internal/api"
 	"floodlight/internal/testserver"
@@ -67,14 +68,13 @@ func TestTerminatedServerFinishesRequestInProgress(t *testing.T) {
 		<-mayAnswer
 	})
 	server := cluster.startInstance()
-	client := testserver.NewClient(t, server.URL, api.Session{})
 	responses := make(chan testserver.Response, 1)
-	go func() { responses <- requestCode(client, logins.GeneratePhone()) }()
+	go func() { responses <- server.requestCode(logins.GeneratePhone()) }()
 	<-requestArrived
 
 	require.NoError(t, syscall.Kill(server.PID, syscall.SIGTERM))
 	testserver.WaitUntil(t, "the server refuses new connections", func() bool {
-		_, err := client.API.Send(t.Context(), http.MethodGet, "/healthz", nil)
+		_, err := apiclient.Client{BaseURL: server.URL}.Send(t.Context(), http.MethodGet, "/healthz", nil)
 		return err != nil
 	})
 	close(mayAnswer)
@@ -94,14 +94,17 @@ func TestFailingSmsGatewaySpendsNoAllowance(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			cluster, phone := createCluster(t), logins.GeneratePhone()
-			working := testserver.NewClient(t, cluster.startInstance().URL, api.Session{})
+			working := cluster.startInstance()
 			cluster.useSmsGateway(fail)
-			failing := testserver.NewClient(t, cluster.startInstance().URL, api.Session{})
+			failing := cluster.startInstance()
+			load := failing.startWriteLoad()
 
-			requestCode(failing, phone).RequireError(http.StatusServiceUnavailable, api.ErrorCodeSmsUnavailable)
+			failing.requestCode(phone).RequireError(http.StatusServiceUnavailable, api.ErrorCodeSmsUnavailable)
 
-			requestCode(working, phone).RequireSuccess()
+			working.requestCode(phone).RequireSuccess()
 			assert.Len(t, cluster.sms.ListSent(phone), 1)
+			load.finishAndVerify()
+			assert.Empty(t, load.failureCounts)
 		})
 	}
 }
@@ -113,6 +116,6 @@ func (c *cluster) useSmsGateway(handler http.HandlerFunc) {
 	c.variables["SMS_GATEWAY_URL"] = gateway.URL
 }
 
-func requestCode(client *testserver.Client, phone string) testserver.Response {
-	return client.Post("/auth/request-code", api.RequestCodeRequest{Phone: phone})
+func (i *instance) requestCode(phone string) testserver.Response {
+	return testserver.NewClient(i.t, i.URL, api.Session{}).Post("/auth/request-code", api.RequestCodeRequest{Phone: phone})
 }

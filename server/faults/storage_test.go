@@ -26,8 +26,7 @@ func TestRedisOutageFailsNoRequestAndOnlyDelaysWork(t *testing.T) {
 	cluster.redis.stop()
 	outageEnd := time.Now().Add(redisOutage)
 	room.makeDeadlineDue()
-	messageID := sendMessage(server.createUser(), recipient)
-	load.recordID(&load.messageIDs, messageID)
+	messageID := load.sendMessage(server.createUser(), recipient, "Two spare seats")
 	assert.Equal(t, []uuid.UUID{messageID}, readMessageIDs(socket, 1))
 	for time.Now().Before(outageEnd) {
 		load.waitForMoreWrites()
@@ -46,7 +45,7 @@ func TestMuteThroughAnotherInstanceStopsAudioWithoutRedis(t *testing.T) {
 	t.Parallel()
 	cluster := createCluster(t)
 	server, other := cluster.startInstance(), cluster.startInstance()
-	room, speaker := server.createRoom(), server.createUser()
+	load, room, speaker := server.startWriteLoad(), server.createRoom(), server.createUser()
 	room.addSpeaker(speaker)
 	publisher := room.startSpeaking(speaker)
 	publisher.SendUntilReceived(t, "speech", room.startListening(room.host))
@@ -57,6 +56,7 @@ func TestMuteThroughAnotherInstanceStopsAudioWithoutRedis(t *testing.T) {
 	mutedAt := time.Now()
 	publisher.WaitUntilClosed(t)
 	t.Logf("the speaker's connection closed %s after the mute", time.Since(mutedAt))
+	load.finishAndVerify()
 }
 
 func TestServerRecoversFromPostgresRestart(t *testing.T) {
@@ -75,10 +75,4 @@ func TestServerRecoversFromPostgresRestart(t *testing.T) {
 	delete(load.failureCounts, http.StatusServiceUnavailable)
 	assert.Empty(t, load.failureCounts)
 	testserver.WaitUntil(t, "/healthz succeeds", func() bool { return load.recipient.Get("/healthz").CheckSuccess() == nil })
-}
-
-func sendMessage(sender, recipient *testserver.Client) uuid.UUID {
-	id := uuid.New()
-	sender.Post("/conversations/"+recipient.ID.String()+"/messages", api.SendMessageRequest{ID: id, Text: "Two spare seats"}).RequireSuccess()
-	return id
 }

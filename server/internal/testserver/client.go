@@ -126,9 +126,15 @@ func (c *Client) Upload(path string, content []byte) Response {
 // UploadImage uploads a small JPEG.
 func (c *Client) UploadImage() api.Image {
 	c.t.Helper()
+	return Decode[api.Image](c.Upload("/media", EncodeSmallJPEG(c.t)))
+}
+
+// EncodeSmallJPEG returns a valid upload.
+func EncodeSmallJPEG(t testing.TB) []byte {
+	t.Helper()
 	var content bytes.Buffer
-	require.NoError(c.t, jpeg.Encode(&content, image.NewGray(image.Rect(0, 0, 16, 12)), nil))
-	return Decode[api.Image](c.Upload("/media", content.Bytes()))
+	require.NoError(t, jpeg.Encode(&content, image.NewGray(image.Rect(0, 0, 16, 12)), nil))
+	return content.Bytes()
 }
 
 // GetAccount returns the user's current account.
