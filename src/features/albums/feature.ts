@@ -1,7 +1,6 @@
 import type { Feature } from '../../shared/navigation/types';
-import { onSessionEnd } from '../../shared/session/session';
 import { AlbumScreen } from './screens/AlbumScreen';
-import { clearAlbumUploads } from './store/albumUploads';
+import { albumPhotoWrite } from './services/albumWrites';
 
 export interface AlbumsParamList {
   Album: { albumId: string };
@@ -11,5 +10,5 @@ export const albumsFeature: Feature<AlbumsParamList> = {
   routes: {
     Album: { component: AlbumScreen, path: 'albums/:albumId' },
   },
-  start: () => [onSessionEnd(clearAlbumUploads)],
+  writeTypes: [albumPhotoWrite],
 };

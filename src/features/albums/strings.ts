@@ -33,8 +33,10 @@ export const albumsStrings = {
   },
   uploads: {
     preparing: 'Getting your photos ready…',
-    waiting: 'Adding photo',
-    failed: 'Photo not added',
+    pending: 'Photo waiting to be added',
+    delayed: 'Photo not added yet',
+    rejected: 'Photo not added',
+    albumDeleted: 'That album was deleted, so your photos weren’t added.',
     failedCount_one: '{{count}} photo wasn’t added.',
     failedCount_other: '{{count}} photos weren’t added.',
   },

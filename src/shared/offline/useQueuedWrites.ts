@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { useWriteQueueStore } from './writeQueue';
+import { filterWrites, useWriteQueueStore } from './writeQueue';
 import type { QueuedWrite, WriteType } from './writeType';
 
 /** The unsent writes of one type whose payload matches `predicate`, oldest first. */
@@ -7,13 +7,7 @@ export function useQueuedWrites<Payload>(
   writeType: WriteType<Payload>,
   predicate: (payload: Payload) => boolean = () => true,
 ): QueuedWrite<Payload>[] {
-  return useWriteQueueStore(
-    useShallow(({ writes }) =>
-      (writes as QueuedWrite<Payload>[]).filter(
-        (write) => write.typeName === writeType.name && predicate(write.payload),
-      ),
-    ),
-  );
+  return useWriteQueueStore(useShallow(({ writes }) => filterWrites(writes, writeType, predicate)));
 }
 
 /** The queued final state for `stateKey`, to show in place of the server's state. */

@@ -10,6 +10,7 @@ import { type QueuedWrite, registerWriteTypes } from './writeType';
 const send = jest.fn<Promise<void>, [QueuedWrite<string>]>();
 const noteWrite = { name: 'note', send, onSuccess: jest.fn() };
 const likeWrite = { name: 'like', send, onSuccess: jest.fn(), getStateKey: () => 'post' };
+const bulkWrite = { name: 'bulk', send, onSuccess: jest.fn(), isBulk: true };
 let environment: Environment;
 
 const getSentPayloads = () => send.mock.calls.map(([write]) => write.payload);
@@ -25,7 +26,7 @@ async function createPhoto(id: string) {
 beforeEach(async () => {
   jest.useFakeTimers();
   send.mockReset();
-  registerWriteTypes(noteWrite, likeWrite);
+  registerWriteTypes(noteWrite, likeWrite, bulkWrite);
   environment = await createEnvironment();
   await startServices();
 });
@@ -72,6 +73,17 @@ it('sends writes of other types during a rate limit', async () => {
   await advanceTime(0);
 
   expect(getSentPayloads()).toEqual(['note', 'liked']);
+});
+
+it('sends other writes while a bulk write is in flight', async () => {
+  send.mockReturnValueOnce(new Promise(() => undefined));
+  enqueueWrite(bulkWrite, 'bulk 1');
+  enqueueWrite(bulkWrite, 'bulk 2');
+  enqueueWrite(noteWrite, 'note');
+
+  await advanceTime(0);
+
+  expect(getSentPayloads()).toEqual(['bulk 1', 'note']);
 });
 
 it('keeps a rejected write with its reason and sends the rest', async () => {

@@ -42,6 +42,27 @@ export function discardWrite(id: string): void {
   removeWrite(id);
 }
 
+/** Returns the writes of one type whose payload matches `predicate`. */
+export function filterWrites<Payload>(
+  writes: QueuedWrite[],
+  writeType: WriteType<Payload>,
+  predicate: (payload: Payload) => boolean,
+): QueuedWrite<Payload>[] {
+  return (writes as QueuedWrite<Payload>[]).filter(
+    (write) => write.typeName === writeType.name && predicate(write.payload),
+  );
+}
+
+export function discardWrites<Payload>(
+  writeType: WriteType<Payload>,
+  predicate: (payload: Payload) => boolean,
+): void {
+  // Newest first, or the sender would start each write as the one before it is removed.
+  filterWrites(getQueuedWrites(), writeType, predicate)
+    .reverse()
+    .forEach(({ id }) => discardWrite(id));
+}
+
 export function setWriteStatus(id: string, status: QueuedWrite['status'], reason?: string): void {
   const previousWrite = findQueuedWrite(id);
   if (!previousWrite) {

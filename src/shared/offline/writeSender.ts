@@ -13,14 +13,14 @@ import {
   setWriteStatus,
   useWriteQueueStore,
 } from './writeQueue';
-import { getWriteType, type QueuedWrite } from './writeType';
+import { getWriteType, isBulkWrite, type QueuedWrite } from './writeType';
 
 const maxRetryDelayMs = 30_000;
 
 /** The oldest pending write. A delayed write holds up the later ones of its type, and no others. */
-function findNextWrite(): QueuedWrite | undefined {
+function findNextWrite(writes: QueuedWrite[]): QueuedWrite | undefined {
   const delayedTypeNames = new Set<string>();
-  for (const write of getQueuedWrites()) {
+  for (const write of writes) {
     if (write.status === 'delayed') {
       delayedTypeNames.add(write.typeName);
     } else if (write.status === 'pending' && !delayedTypeNames.has(write.typeName)) {
@@ -30,13 +30,17 @@ function findNextWrite(): QueuedWrite | undefined {
   return undefined;
 }
 
-/** Sends the queued writes one at a time while online, until the returned function is called. */
-export function startWriteSender(): Unsubscribe {
+/**
+ * Sends either the bulk writes or the others, one at a time while online, until the returned
+ * function is called.
+ */
+export function startWriteSender({ isBulk }: { isBulk: boolean }): Unsubscribe {
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   let isSending = false;
   let isStopped = false;
   let failureCount = 0;
 
+  const getWrites = () => getQueuedWrites().filter((write) => isBulkWrite(write) === isBulk);
   // A write can be discarded, replaced or signed out during any of its requests.
   const isActive = (write: QueuedWrite) => !isStopped && findQueuedWrite(write.id) !== undefined;
 
@@ -87,7 +91,7 @@ export function startWriteSender(): Unsubscribe {
   }
 
   async function sendNextWrite() {
-    const write = findNextWrite();
+    const write = findNextWrite(getWrites());
     if (!write || isSending || isStopped || !onlineManager.isOnline()) {
       return;
     }
@@ -108,7 +112,7 @@ export function startWriteSender(): Unsubscribe {
   const subscriptions = [
     useWriteQueueStore.subscribe(() => void sendNextWrite()),
     onlineManager.subscribe(() => {
-      getQueuedWrites().forEach((write) => resumeWrite(write.id));
+      getWrites().forEach((write) => resumeWrite(write.id));
       void sendNextWrite();
     }),
   ];

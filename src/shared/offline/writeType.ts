@@ -27,6 +27,8 @@ export interface WriteType<Payload = unknown, Result = unknown> {
    * with the same key, and a rejected one is dropped with a toast.
    */
   getStateKey?(payload: Payload): string;
+  /** Marks a type that is queued in large batches. It has its own sender, so it delays no other. */
+  isBulk?: boolean;
 }
 
 const writeTypes = new Map<string, WriteType>();
@@ -34,6 +36,10 @@ const writeTypes = new Map<string, WriteType>();
 /** The app calls it at start-up, so that stored writes are sent before their screens are opened. */
 export function registerWriteTypes(...newWriteTypes: WriteType[]): void {
   newWriteTypes.forEach((writeType) => writeTypes.set(writeType.name, writeType));
+}
+
+export function isBulkWrite(write: QueuedWrite): boolean {
+  return writeTypes.get(write.typeName)?.isBulk ?? false;
 }
 
 export function getWriteType(name: string): WriteType {

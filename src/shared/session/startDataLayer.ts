@@ -56,7 +56,8 @@ function watchSession(): Unsubscribe {
     stopServices = nextToken
       ? combineSubscriptions([
           startQueryPersistence(),
-          startWriteSender(),
+          startWriteSender({ isBulk: false }),
+          startWriteSender({ isBulk: true }),
           startSocket(nextToken, reloadServerData),
         ])
       : noop;

@@ -8,7 +8,7 @@ import { Skeleton, SkeletonGroup } from '../../../shared/components/states/Skele
 import { PhotoImage } from '../../../shared/media/PhotoImage';
 import { type PhotoAction, PhotoViewer } from '../../../shared/media/PhotoViewer';
 import { layout } from '../../../shared/theme/tokens';
-import type { AlbumUpload } from '../store/albumUploads';
+import type { AlbumUpload } from '../services/albumWrites';
 import { AlbumUploadTile } from './AlbumUploadTile';
 
 type Tile = Schema<'Image'> | AlbumUpload;
@@ -42,7 +42,6 @@ export function AlbumGrid({ photos, uploads, photoActions, ...listProps }: Album
   const { t } = useTranslation('media');
   const [viewedPhotoId, setViewedPhotoId] = useState<string>();
   const viewedIndex = photos.findIndex(({ id }) => id === viewedPhotoId);
-  const unlistedUploads = uploads.filter(({ photo }) => !photos.some(({ id }) => id === photo.id));
 
   function renderTile({ item, index }: { item: Tile; index: number }) {
     return (
@@ -50,7 +49,7 @@ export function AlbumGrid({ photos, uploads, photoActions, ...listProps }: Album
         className="aspect-square overflow-hidden rounded-row bg-cardBackground"
         style={{ margin: tileMargin }}
       >
-        {'albumId' in item ? (
+        {'payload' in item ? (
           <AlbumUploadTile upload={item} />
         ) : (
           <Pressable
@@ -69,8 +68,8 @@ export function AlbumGrid({ photos, uploads, photoActions, ...listProps }: Album
   return (
     <>
       <QueryList<Tile>
-        items={[...photos, ...unlistedUploads]}
-        keyExtractor={(tile) => ('albumId' in tile ? tile.photo.id : tile.id)}
+        items={[...photos, ...uploads]}
+        keyExtractor={({ id }) => id}
         renderItem={renderTile}
         numColumns={columnCount}
         gap={0}

@@ -1,27 +1,42 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { showMenu } from '../../../shared/components/sheet/showMenu';
 import { PhotoImage } from '../../../shared/media/PhotoImage';
 import { UploadOverlay } from '../../../shared/media/UploadOverlay';
-import { type AlbumUpload, discardAlbumUploads, retryAlbumUploads } from '../store/albumUploads';
+import { useUpload } from '../../../shared/media/uploads';
+import { discardWrite, retryWrite } from '../../../shared/offline/writeQueue';
+import type { AlbumUpload } from '../services/albumWrites';
 
-/** Fills its parent with a photo that is being added, or that could not be. */
+const statusIcons = {
+  pending: { name: 'time-outline', color: 'textPrimary' },
+  delayed: { name: 'time-outline', color: 'warning' },
+  rejected: { name: 'alert-circle', color: 'destructive' },
+} as const;
+
+/** Fills its parent with a queued photo. A tap shows the reason of a failure, and the actions. */
 export function AlbumUploadTile({ upload }: { upload: AlbumUpload }) {
   const { t } = useTranslation(['albums', 'common']);
-  const retryUpload = () => retryAlbumUploads([upload]);
+  const { id, status, reason, payload } = upload;
+  const isUploading = useUpload(payload.photo.id)?.status === 'uploading';
+  const title = t(`uploads.${status}`);
+  const retryUpload = () => retryWrite(id);
 
-  function showFailureMenu() {
+  function showUploadMenu() {
     showMenu({
-      title: t('uploads.failed'),
-      subtitle: upload.failureReason,
+      title,
+      subtitle: reason,
       items: [
-        { label: t('common:actions.retry'), icon: 'refresh', onPress: retryUpload },
+        status !== 'pending' && {
+          label: t('common:actions.retry'),
+          icon: 'refresh',
+          onPress: retryUpload,
+        },
         {
           label: t('common:actions.discard'),
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: () => discardAlbumUploads([upload]),
+          onPress: () => discardWrite(id),
         },
       ],
     });
@@ -29,26 +44,18 @@ export function AlbumUploadTile({ upload }: { upload: AlbumUpload }) {
 
   return (
     <>
-      <PhotoImage photo={upload.photo} />
-      {upload.failureReason ? (
+      <PhotoImage photo={payload.photo} />
+      {isUploading ? (
+        <UploadOverlay photoId={payload.photo.id} onRetry={retryUpload} />
+      ) : (
         <Pressable
           role="button"
-          aria-label={t('uploads.failed')}
-          onPress={showFailureMenu}
+          aria-label={title}
+          onPress={showUploadMenu}
           className="flex-1 items-center justify-center bg-backdrop active:opacity-80"
         >
-          <Icon name="alert-circle" size={30} color="destructive" />
+          <Icon {...statusIcons[status]} size={28} />
         </Pressable>
-      ) : (
-        <>
-          <View
-            accessible
-            role="img"
-            aria-label={t('uploads.waiting')}
-            className="flex-1 bg-black/40"
-          />
-          <UploadOverlay photoId={upload.photo.id} onRetry={retryUpload} />
-        </>
       )}
     </>
   );

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
-import { type AlbumUpload, retryAlbumUploads } from '../store/albumUploads';
+import { retryWrite } from '../../../shared/offline/writeQueue';
+import type { AlbumUpload } from '../services/albumWrites';
 
 export function FailedUploadsNotice({ uploads }: { uploads: AlbumUpload[] }) {
   const { t } = useTranslation(['albums', 'common']);
-  const failedUploads = uploads.filter((upload) => upload.failureReason);
+  const failedUploads = uploads.filter(({ status }) => status === 'rejected');
   if (failedUploads.length === 0) {
     return null;
   }
@@ -19,7 +20,7 @@ export function FailedUploadsNotice({ uploads }: { uploads: AlbumUpload[] }) {
           variant="text"
           size="small"
           label={t('common:actions.retry')}
-          onPress={() => retryAlbumUploads(failedUploads)}
+          onPress={() => failedUploads.forEach(({ id }) => retryWrite(id))}
           className="-mr-3"
         />
       }

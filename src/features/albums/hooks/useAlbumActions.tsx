@@ -1,47 +1,48 @@
 import { useTranslation } from 'react-i18next';
 import { fieldLimits } from '../../../shared/api/fieldLimits';
-import { confirmAction } from '../../../shared/components/sheet/confirmAction';
+import { confirmDeletion } from '../../../shared/components/sheet/confirmDeletion';
 import { showSheet } from '../../../shared/components/sheet/sheetStore';
 import { showMenu } from '../../../shared/components/sheet/showMenu';
-import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
+import { showToast } from '../../../shared/components/toast/toastStore';
 import { pickPhotos } from '../../../shared/media/pickPhotos';
 import { useCloseScreen } from '../../../shared/navigation/useCloseScreen';
 import { AlbumTitleSheet } from '../components/AlbumTitleSheet';
+import { removeCachedAlbum, removeCachedPhoto, renameCachedAlbum } from '../services/albumCache';
 import { type Album, deleteAlbum, deleteAlbumPhoto, renameAlbum } from '../services/albumsApi';
-import { discardAlbumUploads, startAlbumUploads, useAlbumUploads } from '../store/albumUploads';
+import { discardAlbumUploads, enqueueAlbumUploads } from '../services/albumWrites';
+import { useAlbumUploads } from './useAlbumUploads';
 
 /** What the owner of an album can do with it. */
 export function useAlbumActions(album: Album) {
   const { t } = useTranslation(['albums', 'common']);
   const closeScreen = useCloseScreen();
-  const uploads = useAlbumUploads(album.id);
-  const deletion = { confirmLabel: t('common:actions.delete'), isDestructive: true };
+  const uploads = useAlbumUploads(album);
 
   async function addPhotos() {
     const freeCount = fieldLimits.albumPhotos.max - album.photos.length - uploads.length;
     if (freeCount > 0) {
-      startAlbumUploads(album.id, await pickPhotos(freeCount));
+      enqueueAlbumUploads(album.id, await pickPhotos(freeCount));
     } else {
       showToast(t('errors.albumFull'), { tone: 'info' });
     }
   }
 
-  async function confirmPhotoDeletion(photoId: string) {
-    if (await confirmAction({ title: t('photo.deleteTitle'), ...deletion })) {
+  function confirmPhotoDeletion(photoId: string) {
+    confirmDeletion({ title: t('photo.deleteTitle') }, async () => {
       await deleteAlbumPhoto(album.id, photoId);
+      removeCachedPhoto(album.id, photoId);
       showToast(t('photo.deleted'));
-    }
+    });
   }
 
-  async function confirmAlbumDeletion() {
-    if (
-      await confirmAction({ title: t('deleteTitle'), message: t('deleteMessage'), ...deletion })
-    ) {
+  function confirmAlbumDeletion() {
+    confirmDeletion({ title: t('deleteTitle'), message: t('deleteMessage') }, async () => {
       await deleteAlbum(album.id);
-      discardAlbumUploads(uploads);
+      removeCachedAlbum(album.id);
+      discardAlbumUploads(album.id);
       showToast(t('deleted'));
       closeScreen();
-    }
+    });
   }
 
   function showRenameSheet() {
@@ -50,7 +51,10 @@ export function useAlbumActions(album: Album) {
         heading={t('rename')}
         submitLabel={t('common:actions.save')}
         initialTitle={album.title}
-        onSubmit={(title) => renameAlbum(album.id, title)}
+        onSubmit={async (title) => {
+          await renameAlbum(album.id, title);
+          renameCachedAlbum(album.id, title);
+        }}
       />,
     );
   }
@@ -63,15 +67,11 @@ export function useAlbumActions(album: Album) {
           label: t('delete'),
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: () => void confirmAlbumDeletion().catch(showErrorToast),
+          onPress: confirmAlbumDeletion,
         },
       ],
     });
   }
 
-  return {
-    addPhotos: () => void addPhotos(),
-    deletePhoto: (photoId: string) => void confirmPhotoDeletion(photoId).catch(showErrorToast),
-    showAlbumMenu,
-  };
+  return { addPhotos: () => void addPhotos(), confirmPhotoDeletion, showAlbumMenu };
 }

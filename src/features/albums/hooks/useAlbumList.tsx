@@ -9,7 +9,7 @@ import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { useAccountId } from '../../../shared/session/sessionStore';
 import { AlbumTile, AlbumTilesSkeleton, NewAlbumTile } from '../components/AlbumTile';
 import { AlbumTitleSheet } from '../components/AlbumTitleSheet';
-import { albumKeys } from '../services/albumCache';
+import { addCachedAlbum, albumKeys } from '../services/albumCache';
 import { createAlbum, listAlbums } from '../services/albumsApi';
 
 type Tile = Schema<'AlbumSummary'> | 'new';
@@ -42,7 +42,7 @@ export function useAlbumList(userId: string, isEnabled: boolean) {
         heading={t('create')}
         submitLabel={t('createSubmit')}
         onSubmit={async (title) => {
-          await createAlbum(albumId, title);
+          addCachedAlbum(await createAlbum(albumId, title));
           navigation.navigate('Album', { albumId });
         }}
       />,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildImage, buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
@@ -21,6 +21,7 @@ async function openAlbum(photoCount: number, ownerId = environment.account.id) {
   });
   await renderApp(environment, { route: `/albums/${id}` });
   await screen.findByText('Away days');
+  return id;
 }
 
 beforeEach(async () => {
@@ -49,7 +50,7 @@ it('says that a full album takes no more photos', async () => {
 it('retries only the photo that failed', async () => {
   environment.server.on(addRoute, (request) => {
     environment.server.on(addRoute);
-    return failWith(429, 'rateLimited')(request);
+    return failWith(409, 'albumFull')(request);
   });
   await openAlbum(0);
   await pressButton('Add photos');
@@ -60,6 +61,34 @@ it('retries only the photo that failed', async () => {
   await screen.findByText('2 photos');
   expect(environment.server.getRequests(addRoute)).toHaveLength(3);
   expect(environment.server.getRequests('POST /media')).toHaveLength(2);
+});
+
+it('adds the photos that were picked offline after a restart', async () => {
+  const albumId = await openAlbum(0);
+  await environment.setOnline(false);
+  await pressButton('Add photos');
+  await screen.findAllByRole('button', { name: 'Photo waiting to be added' });
+  screen.unmount();
+  await renderApp(environment);
+
+  await environment.setOnline(true);
+
+  await waitFor(() =>
+    expect(environment.server.getRequests(addRoute)).toMatchObject([
+      { path: { albumId } },
+      { path: { albumId } },
+    ]),
+  );
+});
+
+it('discards the photos of an album that was deleted meanwhile, and says so', async () => {
+  environment.server.on(addRoute, failWith(404, 'notFound'));
+  await openAlbum(0);
+
+  await pressButton('Add photos');
+
+  expect(await screen.findByText(/^That album was deleted/)).toBeOnTheScreen();
+  expect(environment.platform.files.keptImages.size).toBe(0);
 });
 
 it('keeps a typed title when renaming fails', async () => {

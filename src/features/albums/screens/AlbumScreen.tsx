@@ -21,20 +21,24 @@ import { AlbumGrid, AlbumGridSkeleton } from '../components/AlbumGrid';
 import { FailedUploadsNotice } from '../components/FailedUploadsNotice';
 import { useAlbum } from '../hooks/useAlbum';
 import { useAlbumActions } from '../hooks/useAlbumActions';
+import { useAlbumUploads } from '../hooks/useAlbumUploads';
 import type { Album } from '../services/albumsApi';
-import { useAlbumUploads } from '../store/albumUploads';
 
 function LoadedAlbum({ album, query }: { album: Album; query: QueryState }) {
   const { t } = useTranslation('albums');
   const isOwn = useAccountId() === album.owner.id;
-  const uploads = useAlbumUploads(album.id);
+  const uploads = useAlbumUploads(album);
   const isPreparingPhotos = useIsPreparingPhotos();
-  const { addPhotos, deletePhoto, showAlbumMenu } = useAlbumActions(album);
+  const { addPhotos, confirmPhotoDeletion, showAlbumMenu } = useAlbumActions(album);
   const addAction = { label: t('addPhotos'), onPress: addPhotos };
   const hasFloatingButton = isOwn && !isPreparingPhotos && album.photos.length + uploads.length > 0;
   const photoCount = t('photoCount', { count: album.photos.length });
   const photoAction: PhotoAction<Schema<'Image'>> = isOwn
-    ? { label: t('photo.delete'), icon: 'trash-outline', onPress: ({ id }) => deletePhoto(id) }
+    ? {
+        label: t('photo.delete'),
+        icon: 'trash-outline',
+        onPress: ({ id }) => confirmPhotoDeletion(id),
+      }
     : {
         label: t('photo.report'),
         icon: 'flag-outline',

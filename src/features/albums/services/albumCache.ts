@@ -1,8 +1,7 @@
 import { removePagedItem, updateCachedData } from '../../../shared/api/cacheUpdates';
 import { queryClient } from '../../../shared/api/queryClient';
 import type { Schema } from '../../../shared/api/schema';
-
-type Album = Schema<'Album'>;
+import type { Album } from './albumsApi';
 
 export const albumKeys = {
   lists: ['albums', 'lists'],
@@ -18,15 +17,28 @@ export function addCachedAlbum(album: Album): void {
   invalidateAlbumLists();
 }
 
-export function updateCachedAlbum(
-  albumId: string,
-  getChanges: (album: Album) => Partial<Album>,
-): void {
+function updateCachedAlbum(albumId: string, getChanges: (album: Album) => Partial<Album>): void {
   updateCachedData<Album>(albumKeys.album(albumId), (album) => ({
     ...album,
     ...getChanges(album),
   }));
   invalidateAlbumLists();
+}
+
+export function renameCachedAlbum(albumId: string, title: string): void {
+  updateCachedAlbum(albumId, () => ({ title }));
+}
+
+export function addCachedPhoto(albumId: string, image: Schema<'Image'>): void {
+  updateCachedAlbum(albumId, ({ photos }) => ({
+    photos: photos.some(({ id }) => id === image.id) ? photos : [...photos, image],
+  }));
+}
+
+export function removeCachedPhoto(albumId: string, photoId: string): void {
+  updateCachedAlbum(albumId, ({ photos }) => ({
+    photos: photos.filter(({ id }) => id !== photoId),
+  }));
 }
 
 export function removeCachedAlbum(albumId: string): void {
