@@ -43,8 +43,8 @@ export function getFlagEmoji(code: CountryCode): string {
   );
 }
 
-/** Lower-cases `text` and reduces it to unaccented words that are separated by one space. */
-function foldText(text: string): string {
+/** `normalizeForSearch`, with each run of punctuation and white space reduced to one space. */
+function normalizeWords(text: string): string {
   return normalizeForSearch(text)
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
@@ -54,13 +54,16 @@ const searchIndex = getCountries()
   .map(getCountry)
   .map((country) => {
     const { name, code, callingCode } = country;
-    return { country, text: foldText([name, alternativeNames[code], code, callingCode].join(' ')) };
+    return {
+      country,
+      text: normalizeWords([name, alternativeNames[code], code, callingCode].join(' ')),
+    };
   })
   .sort((first, second) => (first.text < second.text ? -1 : 1));
 
 /** Returns, by name, the countries with a name, ISO code or calling code that `query` starts. */
 export function searchCountries(query: string): Country[] {
-  const prefix = ` ${foldText(query).replace(/^00/, '')}`;
+  const prefix = ` ${normalizeWords(query).replace(/^00/, '')}`;
   return searchIndex
     .filter(({ text }) => ` ${text}`.includes(prefix))
     .map(({ country }) => country);

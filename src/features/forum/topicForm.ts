@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { fieldLimits } from '../../shared/api/fieldLimits';
 import type { Schema } from '../../shared/api/schema';
 import { createTextSchema } from '../../shared/components/forms/createTextSchema';
+import { toSingleLine } from '../../shared/format/text';
 import type { Photo } from '../../shared/media/photo';
 import { isPollClosed } from './polls';
 import type { Poll, Topic } from './types';
@@ -30,11 +31,6 @@ export const emptyTopicValues: TopicValues = {
   hasPoll: false,
   poll: { mode: 'single', options: [{ text: '' }, { text: '' }], closesAt: null },
 };
-
-/** Collapses white space as the server does for titles and options. */
-function toSingleLine(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
-}
 
 const titleSchema = z
   .string()

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, ScrollView, View } from 'react-native';
 import { Icon } from '../components/Icon';
@@ -7,7 +6,7 @@ import { Text } from '../components/Text';
 import { colors } from '../theme/tokens';
 import { deleteLocalPhotos, type LocalPhoto, type Photo } from './photo';
 import { PhotoImage } from './PhotoImage';
-import { pickPhotos } from './pickPhotos';
+import { usePhotoPicker } from './usePhotoPicker';
 
 interface AttachmentStripProps<Item extends Photo> {
   /** Local photos, and when editing also the images that are attached already. */
@@ -25,14 +24,9 @@ export function AttachmentStrip<Item extends Photo>({
   onChange,
 }: AttachmentStripProps<Item>) {
   const { t } = useTranslation('media');
-  const [isPicking, setIsPicking] = useState(false);
-
-  async function addPhotos() {
-    setIsPicking(true);
-    const pickedPhotos = await pickPhotos(maxCount - photos.length);
-    setIsPicking(false);
-    onChange([...photos, ...pickedPhotos]);
-  }
+  const { isPicking, openPicker } = usePhotoPicker(maxCount - photos.length, (pickedPhotos) =>
+    onChange([...photos, ...pickedPhotos]),
+  );
 
   function removePhoto(photo: Item) {
     onChange(photos.filter(({ id }) => id !== photo.id));
@@ -51,7 +45,7 @@ export function AttachmentStrip<Item extends Photo>({
         <PressableScale
           aria-label={t('addPhotos')}
           disabled={isPicking}
-          onPress={() => void addPhotos()}
+          onPress={openPicker}
           className={`${tileClassName} items-center justify-center gap-1`}
         >
           {isPicking ? (

@@ -5,10 +5,10 @@ import { FloatingButton } from '../../../shared/components/FloatingButton';
 import { IconButton } from '../../../shared/components/IconButton';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../shared/components/layout/Screen';
-import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
 import { Notice } from '../../../shared/components/Notice';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
-import { QueryFallback, type QueryState } from '../../../shared/components/states/QueryFallback';
+import { type QueryState } from '../../../shared/components/states/QueryFallback';
+import { QueryFallbackScreen } from '../../../shared/components/states/QueryFallbackScreen';
 import { UnavailableState } from '../../../shared/components/states/UnavailableState';
 import { Avatar } from '../../../shared/components/users/Avatar';
 import { UserProfileLink } from '../../../shared/components/users/UserProfileLink';
@@ -102,14 +102,10 @@ export function AlbumScreen({ route }: ScreenProps<'Album'>) {
     return <LoadedAlbum album={query.data} query={query} />;
   }
   return (
-    <Screen header={<DetailHeader />}>
-      <ScrollContent>
-        <QueryFallback
-          query={query}
-          skeleton={<AlbumGridSkeleton />}
-          unavailable={<UnavailableState title={t('unavailableTitle')} />}
-        />
-      </ScrollContent>
-    </Screen>
+    <QueryFallbackScreen
+      query={query}
+      skeleton={<AlbumGridSkeleton />}
+      unavailable={<UnavailableState title={t('unavailableTitle')} />}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { Avatar } from '../../../shared/components/users/Avatar';
 import { UserProfileLink } from '../../../shared/components/users/UserProfileLink';
+import { toSingleLine } from '../../../shared/format/text';
 import { getDisplayName } from '../../../shared/format/users';
 import { openRoute } from '../../../shared/navigation/openRoute';
 import { useRelativeTime } from '../../../shared/hooks/useRelativeTime';
@@ -58,7 +59,7 @@ export function ForumActivityCard({ item, activity }: ForumActivityCardProps) {
         </Text>
         {excerpt !== '' && (
           <Text variant="bodySmall" color="textTertiary" numberOfLines={2}>
-            {excerpt.replace(/\s+/g, ' ')}
+            {toSingleLine(excerpt)}
           </Text>
         )}
       </Pressable>

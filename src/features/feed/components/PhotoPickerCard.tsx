@@ -1,32 +1,24 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { fieldLimits } from '../../../shared/api/fieldLimits';
 import { IconTile } from '../../../shared/components/IconTile';
 import { Text } from '../../../shared/components/Text';
 import type { LocalPhoto } from '../../../shared/media/photo';
-import { pickPhotos } from '../../../shared/media/pickPhotos';
+import { usePhotoPicker } from '../../../shared/media/usePhotoPicker';
 import { colors } from '../../../shared/theme/tokens';
 
 /** Stands in for the photos of a new post until the first is picked. */
 export function PhotoPickerCard({ onPick }: { onPick: (photos: LocalPhoto[]) => void }) {
   const { t } = useTranslation('feed');
-  const [isPicking, setIsPicking] = useState(false);
   const { max } = fieldLimits.feedPhotos;
-
-  async function addPhotos() {
-    setIsPicking(true);
-    const photos = await pickPhotos(max);
-    setIsPicking(false);
-    onPick(photos);
-  }
+  const { isPicking, openPicker } = usePhotoPicker(max, onPick);
 
   return (
     <Pressable
       role="button"
       aria-label={t('composer.pickTitle')}
       disabled={isPicking}
-      onPress={() => void addPhotos()}
+      onPress={openPicker}
       className="min-h-56 items-center justify-center gap-1 rounded-card border-[1.5px] border-dashed border-primary/30 bg-cardBackground p-5 active:bg-elevatedBackground"
     >
       <View className="mb-2 h-16 justify-center">

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { joinParagraphs } from '../../../shared/format/text';
 import { WriteStatus } from '../../../shared/offline/WriteStatus';
 import type { QueuedWrite } from '../../../shared/offline/writeType';
 import { useAccount } from '../../../shared/session/sessionStore';
-import { appendDraftText, useCommentDraft } from '../hooks/useFeedDrafts';
+import { useCommentDraft } from '../hooks/useFeedDrafts';
 import type { CommentPayload } from '../services/feedWrites';
 import { CommentLayout } from './CommentLayout';
 
@@ -13,7 +14,7 @@ export function UnsentCommentRow({ write }: { write: QueuedWrite<CommentPayload>
   const { draft, updateDraft } = useCommentDraft(feedItemId);
 
   function editComment() {
-    updateDraft({ text: appendDraftText(draft.text, text) });
+    updateDraft({ text: joinParagraphs(draft.text, text) });
     navigation.navigate('Post', { feedItemId });
   }
 

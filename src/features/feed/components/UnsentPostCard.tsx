@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { UserRow } from '../../../shared/components/users/UserRow';
+import { joinParagraphs } from '../../../shared/format/text';
 import { PhotoGrid } from '../../../shared/media/PhotoGrid';
 import { retryWrite } from '../../../shared/offline/writeQueue';
 import { WriteStatus } from '../../../shared/offline/WriteStatus';
 import type { QueuedWrite } from '../../../shared/offline/writeType';
 import { useAccount } from '../../../shared/session/sessionStore';
-import { appendDraftText, usePostDraft } from '../hooks/useFeedDrafts';
+import { usePostDraft } from '../hooks/useFeedDrafts';
 import type { PhotoPostPayload } from '../services/feedWrites';
 
 export function UnsentPostCard({ write }: { write: QueuedWrite<PhotoPostPayload> }) {
@@ -18,7 +19,7 @@ export function UnsentPostCard({ write }: { write: QueuedWrite<PhotoPostPayload>
 
   function editPost() {
     updateDraft({
-      caption: appendDraftText(draft.caption, caption),
+      caption: joinParagraphs(draft.caption, caption),
       photos: [...draft.photos, ...write.photos],
     });
     navigation.navigate('CreatePost');

@@ -11,8 +11,3 @@ export function usePostDraft() {
 export function useCommentDraft(feedItemId: string) {
   return useDraft(`comment/${feedItemId}`, emptyCommentDraft);
 }
-
-/** Adds the text of a rejected write to a draft without replacing what the draft holds. */
-export function appendDraftText(draftText: string, text: string): string {
-  return [draftText, text].filter(Boolean).join('\n');
-}

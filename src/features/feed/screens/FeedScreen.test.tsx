@@ -58,7 +58,7 @@ it('takes a rejected like back', async () => {
 
   await pressButton('Like, 4 likes');
 
-  await screen.findByText(/don't have permission/);
+  await screen.findByText(/don’t have permission/);
   expect(screen.getByRole('button', { name: 'Like, 4 likes' })).toBeOnTheScreen();
 });
 

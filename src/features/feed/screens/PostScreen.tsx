@@ -5,10 +5,9 @@ import { View } from 'react-native';
 import type { InputHandle } from '../../../shared/components/forms/Input';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../shared/components/layout/Screen';
-import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
 import { PagedList } from '../../../shared/components/lists/PagedList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
-import { QueryFallback } from '../../../shared/components/states/QueryFallback';
+import { QueryFallbackScreen } from '../../../shared/components/states/QueryFallbackScreen';
 import { UserListSkeleton } from '../../../shared/components/states/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import type { ScreenProps } from '../../../shared/navigation/types';
@@ -39,7 +38,6 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
   const listRef = useRef<FlashListRef<Comment>>(null);
   const inputRef = useRef<InputHandle>(null);
   const postHeightRef = useRef(0);
-  const header = <DetailHeader title={t('post.title')} />;
 
   function scrollToComments() {
     listRef.current?.scrollToOffset({ offset: postHeightRef.current, animated: true });
@@ -47,21 +45,18 @@ export function PostScreen({ route }: ScreenProps<'Post'>) {
 
   if (!postQuery.data) {
     return (
-      <Screen header={header}>
-        <ScrollContent>
-          <QueryFallback
-            query={postQuery}
-            skeleton={<PhotoPostSkeleton count={1} />}
-            unavailable={<UnavailablePost feedItemId={feedItemId} />}
-          />
-        </ScrollContent>
-      </Screen>
+      <QueryFallbackScreen
+        title={t('post.title')}
+        query={postQuery}
+        skeleton={<PhotoPostSkeleton count={1} />}
+        unavailable={<UnavailablePost feedItemId={feedItemId} />}
+      />
     );
   }
 
   return (
     <Screen
-      header={header}
+      header={<DetailHeader title={t('post.title')} />}
       footer={
         <CommentComposer feedItemId={feedItemId} inputRef={inputRef} onSent={scrollToComments} />
       }

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 import { removePagedItem } from '../../../shared/api/cacheUpdates';
-import { confirmAction } from '../../../shared/components/sheet/confirmAction';
+import { confirmDeletion } from '../../../shared/components/sheet/confirmDeletion';
 import { showMenu } from '../../../shared/components/sheet/showMenu';
-import { showErrorToast, showToast } from '../../../shared/components/toast/toastStore';
+import { showToast } from '../../../shared/components/toast/toastStore';
 import { getAccount } from '../../../shared/session/sessionStore';
 import { copyText } from '../../../shared/sharing/copyText';
 import { shareLink } from '../../../shared/sharing/shareLink';
@@ -10,32 +10,22 @@ import { createReportItem } from '../../safety/components/createReportItem';
 import { type Comment, deleteComment, deletePost, type FeedItem } from './feedApi';
 import { feedKeys, removeListedPost, updatePost } from './feedCache';
 
-async function confirmPostDeletion(feedItemId: string, onDeleted?: () => void) {
-  const isConfirmed = await confirmAction({
-    title: t('feed:post.deleteTitle'),
-    message: t('feed:post.deleteMessage'),
-    confirmLabel: t('common:actions.delete'),
-    isDestructive: true,
-  });
-  if (isConfirmed) {
+function confirmPostDeletion(feedItemId: string, onDeleted?: () => void): void {
+  const question = { title: t('feed:post.deleteTitle'), message: t('feed:post.deleteMessage') };
+  confirmDeletion(question, async () => {
     await deletePost(feedItemId);
     removeListedPost(feedItemId);
     showToast(t('feed:post.deleted'));
     onDeleted?.();
-  }
+  });
 }
 
-async function confirmCommentDeletion(feedItemId: string, commentId: string) {
-  const isConfirmed = await confirmAction({
-    title: t('feed:comments.deleteTitle'),
-    confirmLabel: t('common:actions.delete'),
-    isDestructive: true,
-  });
-  if (isConfirmed) {
+function confirmCommentDeletion(feedItemId: string, commentId: string): void {
+  confirmDeletion({ title: t('feed:comments.deleteTitle') }, async () => {
     updatePost(feedItemId, await deleteComment(feedItemId, commentId));
     removePagedItem(feedKeys.comments(feedItemId), commentId);
     showToast(t('feed:comments.deleted'));
-  }
+  });
 }
 
 export function showPostMenu(post: FeedItem, onDeleted?: () => void): void {
@@ -52,7 +42,7 @@ export function showPostMenu(post: FeedItem, onDeleted?: () => void): void {
         label: t('feed:post.delete'),
         icon: 'trash-outline',
         isDestructive: true,
-        onPress: () => void confirmPostDeletion(post.id, onDeleted).catch(showErrorToast),
+        onPress: () => confirmPostDeletion(post.id, onDeleted),
       },
     ],
   });
@@ -72,7 +62,7 @@ export function showCommentMenu(feedItemId: string, comment: Comment): void {
         label: t('feed:comments.delete'),
         icon: 'trash-outline',
         isDestructive: true,
-        onPress: () => void confirmCommentDeletion(feedItemId, comment.id).catch(showErrorToast),
+        onPress: () => confirmCommentDeletion(feedItemId, comment.id),
       },
     ],
   });

@@ -1,17 +1,15 @@
 import { View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
-import { Skeleton, SkeletonGroup } from '../../../shared/components/states/Skeleton';
+import {
+  AuthorSkeleton,
+  Skeleton,
+  SkeletonGroup,
+} from '../../../shared/components/states/Skeleton';
 
 function PostShapes() {
   return (
     <>
-      <View className="flex-row items-center gap-2.5">
-        <Skeleton className="h-10 w-10 rounded-full" />
-        <View className="flex-1 gap-2">
-          <Skeleton className="h-3.5 w-2/5 rounded-full" />
-          <Skeleton className="h-2.5 w-1/4 rounded-full" />
-        </View>
-      </View>
+      <AuthorSkeleton />
       <Skeleton className="h-3 w-full rounded-full" />
       <Skeleton className="h-3 w-2/3 rounded-full" />
     </>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,9 +10,7 @@ import { Button } from '../../../shared/components/Button';
 import { ErrorText } from '../../../shared/components/forms/ErrorText';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { FormScreen } from '../../../shared/components/layout/FormScreen';
-import { Screen } from '../../../shared/components/layout/Screen';
-import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
-import { QueryFallback } from '../../../shared/components/states/QueryFallback';
+import { QueryFallbackScreen } from '../../../shared/components/states/QueryFallbackScreen';
 import { useDiscardConfirmation } from '../../../shared/hooks/useDiscardConfirmation';
 import { deleteLocalPhotos } from '../../../shared/media/photo';
 import { useIsPreparingPhotos } from '../../../shared/media/pickPhotos';
@@ -21,20 +19,21 @@ import { TopicFields } from '../components/form/TopicFields';
 import { TopicSkeleton } from '../components/Skeletons';
 import { useTopic } from '../hooks/useForumQueries';
 import { invalidateTopic } from '../services/forumCache';
-import { editTopic } from '../services/postActions';
+import { saveTopic } from '../services/postActions';
 import { createTopicSchema, type TopicValues, toTopicValues } from '../topicForm';
 import type { Topic } from '../types';
 
 function EditTopicForm({ topic }: { topic: Topic }) {
   const { t } = useTranslation(['forum', 'common']);
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isPreparingPhotos = useIsPreparingPhotos();
   const { control, handleSubmit, getValues, setValue, formState } = useForm<TopicValues>({
     defaultValues: toTopicValues(topic),
     resolver: zodResolver(createTopicSchema(topic.poll)),
   });
   const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: (values: TopicValues) => editTopic(topic.id, values),
+    mutationFn: (values: TopicValues) => saveTopic(topic.id, values),
     onError(failure) {
       // The poll was voted on or closed meanwhile. With its stored values, the rest can be saved.
       if (hasErrorCode(failure, 'pollLocked', 'pollClosed')) {
@@ -47,11 +46,12 @@ function EditTopicForm({ topic }: { topic: Topic }) {
 
   useDiscardConfirmation(formState.isDirty && !isSuccess);
   useEffect(() => () => deleteLocalPhotos(getValues('photos')), [getValues]);
+  // `goBack` closes the top screen, which after a slow request may be another one.
   useEffect(() => {
-    if (isSuccess) {
+    if (isSuccess && isFocused) {
       navigation.goBack();
     }
-  }, [isSuccess, navigation]);
+  }, [isSuccess, isFocused, navigation]);
 
   return (
     <FormScreen
@@ -73,16 +73,13 @@ function EditTopicForm({ topic }: { topic: Topic }) {
 }
 
 export function EditTopicScreen({ route }: ScreenProps<'EditTopic'>) {
+  const { t } = useTranslation('forum');
   const query = useTopic(route.params.topicId);
 
   if (query.data) {
     return <EditTopicForm topic={query.data} />;
   }
   return (
-    <Screen header={<DetailHeader />}>
-      <ScrollContent>
-        <QueryFallback query={query} skeleton={<TopicSkeleton />} />
-      </ScrollContent>
-    </Screen>
+    <QueryFallbackScreen title={t('form.editTitle')} query={query} skeleton={<TopicSkeleton />} />
   );
 }

@@ -1,3 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { categoriesKey, useCategories } from '../../../shared/api/useCategories';
 import { Screen } from '../../../shared/components/layout/Screen';
@@ -8,15 +11,19 @@ import { CardListSkeleton } from '../../../shared/components/states/Skeleton';
 import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 import { CategoryCard } from '../components/list/CategoryCard';
 import { RejectedReplies } from '../components/list/RejectedReplies';
+import type { Category } from '../types';
 
 export function ForumScreen() {
   const { t } = useTranslation('forum');
   const query = useCategories();
+  const listRef = useRef<FlashListRef<Category>>(null);
   useRefetchOnFocus(categoriesKey);
+  useScrollToTop(listRef);
 
   return (
     <Screen header={<TabHeader title={t('title')} />}>
       <QueryList
+        ref={listRef}
         query={query}
         items={query.data}
         keyExtractor={({ id }) => id}

@@ -1,9 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
-import { Screen } from '../../../shared/components/layout/Screen';
-import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
-import { QueryFallback } from '../../../shared/components/states/QueryFallback';
+import { QueryFallbackScreen } from '../../../shared/components/states/QueryFallbackScreen';
 import { UnavailableState } from '../../../shared/components/states/UnavailableState';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { useDraft } from '../../../shared/offline/drafts';
@@ -39,14 +36,10 @@ export function TopicScreen({ route: { params } }: ScreenProps<'Topic'>) {
     return <TopicThread key={params.topicId} topic={query.data} link={params} />;
   }
   return (
-    <Screen header={<DetailHeader />}>
-      <ScrollContent>
-        <QueryFallback
-          query={query}
-          skeleton={<TopicSkeleton />}
-          unavailable={<UnavailableTopic topicId={params.topicId} />}
-        />
-      </ScrollContent>
-    </Screen>
+    <QueryFallbackScreen
+      query={query}
+      skeleton={<TopicSkeleton />}
+      unavailable={<UnavailableTopic topicId={params.topicId} />}
+    />
   );
 }

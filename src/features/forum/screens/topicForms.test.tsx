@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../../../test/createDeferred';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
 import { buildCategory, buildPoll, buildTopic } from '../../../../test/forumBuilders';
@@ -128,6 +129,18 @@ describe('editing a topic', () => {
       poll: { mode: 'single', options: ['Option 1', 'Option 2'], closesAt },
       removesPoll: false,
     });
+  });
+
+  it('stays on the screen that the user opened while the topic was being saved', async () => {
+    const response = createDeferred<object>();
+    environment.server.on('PUT /topics/{topicId}', () => response.promise);
+    await saveNewBody();
+    await navigateTo('Settings');
+
+    response.resolve({ ...topic, body: 'The saved body' });
+
+    await screen.findByText('The saved body', { includeHiddenElements: true });
+    expect(getCurrentRoute().name).toBe('Settings');
   });
 
   it('deletes the file of a photo that was added and discarded', async () => {

@@ -29,6 +29,21 @@ export function createTopic(body: Schema<'CreateTopicRequest'>) {
   return api.post('/topics', { body });
 }
 
+export function editTopic(topicId: string, body: Schema<'UpdateTopicRequest'>) {
+  return api.put('/topics/{topicId}', { path: { topicId }, body });
+}
+
+export function deleteTopic(topicId: string) {
+  return api.delete('/topics/{topicId}', { path: { topicId } });
+}
+
+export function setTopicMuted(topicId: string, isMuted: boolean) {
+  const options = { path: { topicId } };
+  return isMuted
+    ? api.put('/topics/{topicId}/mute', options)
+    : api.delete('/topics/{topicId}/mute', options);
+}
+
 export function getHighlights(topicId: string, signal: AbortSignal) {
   return api.get('/topics/{topicId}/highlights', { path: { topicId }, signal });
 }
@@ -39,6 +54,14 @@ export function listReplies(topicId: string, query: ReplyPageQuery, signal?: Abo
 
 export function createReply(topicId: string, body: Schema<'CreateReplyRequest'>) {
   return api.post('/topics/{topicId}/replies', { path: { topicId }, body });
+}
+
+export function editReply(replyId: string, body: string) {
+  return api.put('/replies/{replyId}', { path: { replyId }, body: { body } });
+}
+
+export function deleteReply(replyId: string) {
+  return api.delete('/replies/{replyId}', { path: { replyId } });
 }
 
 export function getNewReplyCount(topicId: string, after: number, signal: AbortSignal) {

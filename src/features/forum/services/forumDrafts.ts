@@ -1,5 +1,4 @@
-import { t } from 'i18next';
-import { confirmAction } from '../../../shared/components/sheet/confirmAction';
+import { joinParagraphs } from '../../../shared/format/text';
 import { updateDraft } from '../../../shared/offline/drafts';
 import { emptyTopicValues } from '../topicForm';
 import type { QuoteDraft } from '../types';
@@ -16,20 +15,6 @@ export const emptyReplyDraft: ReplyDraft = { text: '' };
 
 export const getReplyDraftKey = (topicId: string) => `reply/${topicId}`;
 export const getTopicDraftKey = (categoryId: string) => `topic/${categoryId}`;
-
-function joinParagraphs(...texts: string[]): string {
-  return texts.filter((text) => text.trim() !== '').join('\n\n');
-}
-
-export function confirmEditDiscard(): Promise<boolean> {
-  return confirmAction({
-    title: t('common:discardChanges.title'),
-    message: t('forum:composer.discardEditMessage'),
-    confirmLabel: t('common:actions.discard'),
-    cancelLabel: t('common:discardChanges.keepEditing'),
-    isDestructive: true,
-  });
-}
 
 /** Returns a rejected reply to its composer, ahead of the text there. An unsaved edit stays open. */
 export function restoreReplyDraft({ topicId, body, quote }: ReplyPayload): void {

@@ -4,6 +4,7 @@ import type { Schema } from '../../../shared/api/schema';
 import { IconLabel } from '../../../shared/components/IconLabel';
 import { Text } from '../../../shared/components/Text';
 import { formatCompactCount } from '../../../shared/format/numbers';
+import { toSingleLine } from '../../../shared/format/text';
 import { formatRelativeTime } from '../../../shared/format/time';
 import { PostPreviewCard } from '../../forum/components/PostPreviewCard';
 import { MatchedText } from './MatchedText';
@@ -50,7 +51,7 @@ export function PostResultCard({ result, searchText }: PostResultCardProps) {
           color={isTopic ? 'textSecondary' : 'textPrimary'}
           numberOfLines={3}
         >
-          {excerpt.replace(/\s+/g, ' ')}
+          {toSingleLine(excerpt)}
         </MatchedText>
       ) : null}
     </PostPreviewCard>

@@ -1,11 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '../../../shared/components/Card';
-import { IconTile } from '../../../shared/components/IconTile';
-import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
-import { Screen } from '../../../shared/components/layout/Screen';
-import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
-import { Text } from '../../../shared/components/Text';
+import { PolicyScreen } from '../../../shared/components/layout/PolicyScreen';
 import { OperatorContact } from '../../auth/components/OperatorContact';
 
 const items = [
@@ -22,29 +16,18 @@ const items = [
 export function PrivacyScreen() {
   const { t } = useTranslation('settings', { keyPrefix: 'privacy' });
   return (
-    <Screen header={<DetailHeader title={t('title')} />}>
-      <ScrollContent className="gap-3">
-        <Text role="heading" variant="title">
-          {t('headline')}
-        </Text>
-        <Text color="textSecondary" className="mb-2">
-          {t('introduction')}
-        </Text>
-        {items.map(({ key, icon, color }) => (
-          <Card key={key} className="gap-2.5">
-            <View className="flex-row items-center gap-3">
-              <IconTile icon={icon} color={color} size={36} />
-              <Text role="heading" variant="rowTitle" className="flex-1">
-                {t(`items.${key}.title`)}
-              </Text>
-            </View>
-            <Text variant="bodySmall" color="textSecondary">
-              {t(`items.${key}.body`)}
-            </Text>
-          </Card>
-        ))}
-        <OperatorContact title={t('contact')} />
-      </ScrollContent>
-    </Screen>
+    <PolicyScreen
+      title={t('title')}
+      headline={t('headline')}
+      introduction={t('introduction')}
+      clauses={items.map(({ key, icon, color }) => ({
+        icon,
+        color,
+        title: t(`items.${key}.title`),
+        body: t(`items.${key}.body`),
+      }))}
+    >
+      <OperatorContact title={t('contact')} />
+    </PolicyScreen>
   );
 }

@@ -33,6 +33,19 @@ export function SkeletonGroup({ children, count = 1, className }: SkeletonGroupP
   );
 }
 
+/** The placeholder of an author line: an avatar, a name and a time. */
+export function AuthorSkeleton() {
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <Skeleton className="h-[38px] w-[38px] rounded-full" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-3.5 w-2/5 rounded-full" />
+        <Skeleton className="h-2.5 w-1/4 rounded-full" />
+      </View>
+    </View>
+  );
+}
+
 function RowShapes({ leadingClassName }: { leadingClassName: string }) {
   return (
     <View className="flex-row items-center gap-3">

@@ -45,7 +45,12 @@ export const OpeningPost = memo(function OpeningPost({ topic, onQuote }: Opening
         topicId={topicId}
         post={topic}
         onQuote={onQuote}
-        trailing={<Text variant="meta">{t('replyCount', { count: topic.replyCount })}</Text>}
+        onEdit={() => navigation.navigate('EditTopic', { topicId })}
+        trailing={
+          topic.replyCount > 0 && (
+            <Text variant="meta">{t('replyCount', { count: topic.replyCount })}</Text>
+          )
+        }
       />
       {offersHighlights(topic) && (
         <Card isPadded={false}>

@@ -15,18 +15,19 @@ import type { Reply } from '../../types';
 interface PostActionsProps extends PostReference {
   post: Pick<Reply, 'author' | 'upvotes' | 'isUpvoted'>;
   onQuote: () => void;
+  onEdit: () => void;
   trailing?: ReactNode;
 }
 
-/** Upvote and Quote. The author sees their post's upvotes, and cannot add one. */
-export function PostActions({ post, onQuote, trailing, ...reference }: PostActionsProps) {
-  const { t } = useTranslation('forum');
+/** Upvote and Quote. The author sees the upvotes without adding one, and can edit. */
+export function PostActions({ post, onQuote, onEdit, trailing, ...reference }: PostActionsProps) {
+  const { t } = useTranslation(['forum', 'common']);
   const isOwn = post.author.id === useAccountId();
   const isUpvoted = useQueuedState(upvoteWrite, getPostKey(reference))?.isUpvoted ?? post.isUpvoted;
   const count = post.upvotes + Number(isUpvoted) - Number(post.isUpvoted);
 
   return (
-    <View className="flex-row items-center gap-2.5">
+    <View className="flex-row flex-wrap items-center gap-2.5">
       {isOwn ? (
         <View className="px-2">
           <IconLabel
@@ -51,7 +52,15 @@ export function PostActions({ post, onQuote, trailing, ...reference }: PostActio
         accessibilityLabel={t('post.quoteLabel', { name: getDisplayName(post.author) })}
         onPress={onQuote}
       />
-      <View className="flex-1 items-end">{trailing}</View>
+      {isOwn && (
+        <Chip
+          icon="create-outline"
+          label={t('common:actions.edit')}
+          accessibilityLabel={t(reference.replyId ? 'replies.edit' : 'topic.edit')}
+          onPress={onEdit}
+        />
+      )}
+      {trailing ? <View className="grow items-end">{trailing}</View> : null}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { QuoteBlock } from './QuoteBlock';
 
 export interface ReplyHandlers {
   onQuote: (reply: Reply) => void;
+  onEdit: (reply: Reply) => void;
   onShowMenu: (reply: Reply) => void;
   onShowReply: (sequence: number) => void;
 }
@@ -29,6 +30,7 @@ export const ReplyCard = memo(function ReplyCard({
   isMarked,
   isFirstUnread,
   onQuote,
+  onEdit,
   onShowMenu,
   onShowReply,
 }: ReplyCardProps) {
@@ -70,6 +72,7 @@ export const ReplyCard = memo(function ReplyCard({
           replyId={reply.id}
           post={reply}
           onQuote={() => onQuote(reply)}
+          onEdit={() => onEdit(reply)}
         />
       </Card>
     </View>

@@ -4,18 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { fieldLimits } from '../../../../shared/api/fieldLimits';
 import { ComposerBar } from '../../../../shared/components/forms/ComposerBar';
 import type { InputHandle } from '../../../../shared/components/forms/Input';
+import { confirmDiscardChanges } from '../../../../shared/components/sheet/confirmDiscardChanges';
 import { showErrorToast } from '../../../../shared/components/toast/toastStore';
 import { getDisplayName } from '../../../../shared/format/users';
 import { useDraft } from '../../../../shared/offline/drafts';
 import { enqueueWrite } from '../../../../shared/offline/writeQueue';
-import {
-  confirmEditDiscard,
-  emptyReplyDraft,
-  getReplyDraftKey,
-  type ReplyDraft,
-} from '../../services/forumDrafts';
+import { emptyReplyDraft, getReplyDraftKey, type ReplyDraft } from '../../services/forumDrafts';
 import { replyWrite } from '../../services/forumWrites';
-import { editReply } from '../../services/postActions';
+import { saveReply } from '../../services/postActions';
 import type { QuoteDraft, Reply, Topic } from '../../types';
 import { ComposerBanner } from './ComposerBanner';
 
@@ -36,27 +32,33 @@ export function ReplyComposer({ ref, topic, onSend }: ReplyComposerProps) {
   const { text, quote, edit } = draft;
   const inputRef = useRef<InputHandle>(null);
   const endEdit = () => updateDraft({ edit: undefined });
-  const saving = useMutation({
+  const editMutation = useMutation({
     mutationFn: (change: { replyId: string; text: string }) =>
-      editReply(change.replyId, change.text),
+      saveReply(change.replyId, change.text),
     onSuccess: endEdit,
     onError: showErrorToast,
   });
   const barProps = { label: t('composer.label'), maxLength: fieldLimits.replyBody.max, inputRef };
 
-  /** Either change ends the edit in progress, so it asks before it discards changed text. */
-  async function fillComposer(changes: Partial<ReplyDraft>) {
+  /** Runs `action`, which ends the edit in progress. It asks first if that discards changed text. */
+  async function confirmEditEnd(action: () => void) {
     const hasUnsavedEdit = edit !== undefined && edit.text !== edit.savedText;
-    if (!hasUnsavedEdit || (await confirmEditDiscard())) {
-      updateDraft({ edit: undefined, ...changes });
-      inputRef.current?.focus();
+    if (!hasUnsavedEdit || (await confirmDiscardChanges(t('composer.discardEditMessage')))) {
+      action();
     }
   }
 
+  function fillComposer(changes: Partial<ReplyDraft>) {
+    void confirmEditEnd(() => {
+      updateDraft({ edit: undefined, ...changes });
+      inputRef.current?.focus();
+    });
+  }
+
   useImperativeHandle(ref, () => ({
-    startQuote: (newQuote) => void fillComposer({ quote: newQuote }),
+    startQuote: (newQuote) => fillComposer({ quote: newQuote }),
     startEdit: ({ id, body }) =>
-      void fillComposer({ edit: { replyId: id, text: body, savedText: body } }),
+      fillComposer({ edit: { replyId: id, text: body, savedText: body } }),
   }));
 
   function sendReply() {
@@ -76,8 +78,8 @@ export function ReplyComposer({ ref, topic, onSend }: ReplyComposerProps) {
         {...barProps}
         value={edit.text}
         onChangeText={(value) => updateDraft({ edit: { ...edit, text: value } })}
-        onSend={() => saving.mutate(edit)}
-        isBusy={saving.isPending}
+        onSend={() => editMutation.mutate(edit)}
+        isBusy={editMutation.isPending}
         sendIcon="checkmark"
         sendLabel={t('common:actions.save')}
         banner={
@@ -85,7 +87,7 @@ export function ReplyComposer({ ref, topic, onSend }: ReplyComposerProps) {
             icon="create-outline"
             title={t('composer.editing')}
             closeLabel={t('composer.cancelEdit')}
-            onClose={endEdit}
+            onClose={() => void confirmEditEnd(endEdit)}
           />
         }
       />

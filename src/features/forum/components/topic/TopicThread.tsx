@@ -34,17 +34,11 @@ export function TopicThread({ topic, link }: { topic: Topic; link: { reply?: num
     const source = { sequence: 0, author: topic.author, excerpt: topic.body || topic.title };
     composerRef.current?.startQuote({ source });
   }, [topic]);
-  const openReplyMenu = useCallback(
-    (reply: Reply) => showReplyMenu(reply, title, () => composerRef.current?.startEdit(reply)),
-    [title],
-  );
+  const editReply = useCallback((reply: Reply) => composerRef.current?.startEdit(reply), []);
+  const openReplyMenu = useCallback((reply: Reply) => showReplyMenu(reply, title), [title]);
 
   function openTopicMenu() {
-    showTopicMenu(topic, {
-      onShowStart: replies.showStart,
-      onEdit: () => navigation.navigate('EditTopic', { topicId }),
-      onDeleted: closeScreen,
-    });
+    showTopicMenu(topic, { onShowStart: replies.showStart, onDeleted: closeScreen });
   }
 
   return (
@@ -78,6 +72,7 @@ export function TopicThread({ topic, link }: { topic: Topic; link: { reply?: num
         openingPost={<OpeningPost topic={topic} onQuote={quoteTopic} />}
         onScrollOffset={(offset) => setIsScrolled(offset > titleHeight)}
         onQuote={quoteReply}
+        onEdit={editReply}
         onShowMenu={openReplyMenu}
         onShowReply={replies.showReply}
       />

@@ -1,12 +1,12 @@
 import { t } from 'i18next';
-import { confirmAction } from '../../../../shared/components/sheet/confirmAction';
+import { confirmDeletion } from '../../../../shared/components/sheet/confirmDeletion';
 import { type MenuItem, showMenu } from '../../../../shared/components/sheet/showMenu';
 import { showErrorToast } from '../../../../shared/components/toast/toastStore';
 import { getAccount } from '../../../../shared/session/sessionStore';
 import { copyText } from '../../../../shared/sharing/copyText';
 import { shareLink } from '../../../../shared/sharing/shareLink';
 import { createReportItem } from '../../../safety/components/createReportItem';
-import { deleteReply, deleteTopic, setTopicMuted } from '../../services/postActions';
+import { deleteOwnReply, deleteOwnTopic, changeTopicMute } from '../../services/postActions';
 import type { Reply, Topic } from '../../types';
 
 function createCopyItem(text: string): MenuItem {
@@ -18,33 +18,25 @@ function createCopyItem(text: string): MenuItem {
 }
 
 function createDeleteItem(scope: 'topic' | 'replies', deletePost: () => Promise<void>): MenuItem {
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      title: t(`forum:${scope}.deleteTitle`),
-      message: t(`forum:${scope}.deleteMessage`),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deletePost();
-    }
-  }
+  const question = {
+    title: t(`forum:${scope}.deleteTitle`),
+    message: t(`forum:${scope}.deleteMessage`),
+  };
 
   return {
     label: t(`forum:${scope}.delete`),
     icon: 'trash-outline',
     isDestructive: true,
-    onPress: () => void confirmDeletion().catch(showErrorToast),
+    onPress: () => confirmDeletion(question, deletePost),
   };
 }
 
 interface TopicMenuHandlers {
   onShowStart: () => void;
-  onEdit: () => void;
   onDeleted: () => void;
 }
 
-export function showTopicMenu(topic: Topic, { onShowStart, onEdit, onDeleted }: TopicMenuHandlers) {
+export function showTopicMenu(topic: Topic, { onShowStart, onDeleted }: TopicMenuHandlers) {
   const { id, isMuted, body, replyCount } = topic;
   const isOwn = topic.author.id === getAccount().id;
   showMenu({
@@ -63,16 +55,17 @@ export function showTopicMenu(topic: Topic, { onShowStart, onEdit, onDeleted }: 
       {
         label: t(isMuted ? 'forum:topic.unmute' : 'forum:topic.mute'),
         icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
-        onPress: () => void setTopicMuted(id, !isMuted).catch(showErrorToast),
+        onPress: () => void changeTopicMute(id, !isMuted).catch(showErrorToast),
       },
-      isOwn && { label: t('forum:topic.edit'), icon: 'create-outline', onPress: onEdit },
-      isOwn && replyCount === 0 && createDeleteItem('topic', () => deleteTopic(id).then(onDeleted)),
+      isOwn &&
+        replyCount === 0 &&
+        createDeleteItem('topic', () => deleteOwnTopic(id).then(onDeleted)),
       !isOwn && createReportItem(t('forum:topic.report'), { type: 'topic', id }),
     ],
   });
 }
 
-export function showReplyMenu(reply: Reply, topicTitle: string, onEdit: () => void) {
+export function showReplyMenu(reply: Reply, topicTitle: string) {
   const { id, topicId } = reply;
   const isOwn = reply.author.id === getAccount().id;
   showMenu({
@@ -83,8 +76,7 @@ export function showReplyMenu(reply: Reply, topicTitle: string, onEdit: () => vo
         onPress: () => shareLink(`/topics/${topicId}?reply=${reply.sequence}`, topicTitle),
       },
       createCopyItem(reply.body),
-      isOwn && { label: t('forum:replies.edit'), icon: 'create-outline', onPress: onEdit },
-      isOwn && createDeleteItem('replies', () => deleteReply(topicId, id)),
+      isOwn && createDeleteItem('replies', () => deleteOwnReply(topicId, id)),
       !isOwn && createReportItem(t('forum:replies.report'), { type: 'reply', id }),
     ],
   });
