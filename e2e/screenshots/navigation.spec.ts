@@ -1,3 +1,4 @@
+import { serverUrl } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openLink, test } from '../support/fixtures';
 import { createRoom } from '../support/rooms';
@@ -24,4 +25,23 @@ test('the minimized room above the tabs and below a composer', async ({ createMe
   await captureScreen(page, 'navigation-room-docked');
 
   await host.api.post('/rooms/{roomId}/end', { path: { roomId: room.id } });
+});
+
+test('a render error', async ({ createMember, expectedErrors }) => {
+  expectedErrors.push(/^TypeError/);
+  const { page } = await createMember('Alex Morgan', {
+    beforeLoad: (newPage) =>
+      newPage.route(`${serverUrl}/feed`, async (route) =>
+        route.fulfill({ response: await route.fetch(), json: { items: [{ id: 'malformed' }] } }),
+      ),
+  });
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await captureScreen(page, 'navigation-crash');
+});
+
+test('a session that the server ends', async ({ member: { page, api } }) => {
+  await expect(page.getByText('Quiet before kick-off')).toBeVisible();
+  await api.post('/auth/sign-out');
+  await expect(page.getByText('You were signed out')).toBeVisible();
+  await captureScreen(page, 'auth-signed-out');
 });
