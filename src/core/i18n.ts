@@ -19,6 +19,7 @@ import { safetyStrings } from '../features/safety/strings';
 import { searchStrings } from '../features/search/strings';
 import { settingsStrings } from '../features/settings/strings';
 import { errorStrings } from '../shared/api/strings';
+import { isolateDirection } from '../shared/format/textDirection';
 import { mediaStrings } from '../shared/media/strings';
 import { offlineStrings } from '../shared/offline/strings';
 import { commonStrings } from '../shared/strings';
@@ -59,6 +60,6 @@ void i18next.use(initReactI18next).init({
   defaultNS: 'common',
   resources: { en: namespaces },
   initAsync: false,
-  // React Native renders text, never markup.
-  interpolation: { escapeValue: false },
+  // React Native renders text, never markup, so this replaces the default HTML escaping.
+  interpolation: { escape: isolateDirection },
 });

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { Schema } from '../../../shared/api/schema';
 import { CountBadge } from '../../../shared/components/CountBadge';
 import { Text } from '../../../shared/components/Text';
+import { toLeftToRightSentence } from '../../../shared/format/textDirection';
 import { formatRelativeTime } from '../../../shared/format/time';
 import { openNotification } from '../services/openNotification';
 import { NotificationIcon } from './NotificationIcon';
@@ -42,7 +43,7 @@ export const NotificationRow = memo(function NotificationRow({
           color={isUnread ? 'textPrimary' : 'textSecondary'}
           numberOfLines={2}
         >
-          {title}
+          {toLeftToRightSentence(title)}
         </Text>
         {body ? (
           <Text
