@@ -1,4 +1,5 @@
 export const albumsStrings = {
+  title: 'Album',
   photoCount_zero: 'No photos yet',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',

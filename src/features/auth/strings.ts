@@ -7,7 +7,7 @@ export const authStrings = {
     submit: 'Send my code',
     consent: 'By continuing you accept the <rules>Community rules</rules>.',
     privacy: 'Privacy notice',
-    independence: 'Independent. Not affiliated with or endorsed by any club.',
+    independence: 'Not affiliated with or endorsed by any club.',
     revoked: 'You were signed out. Sign in again to continue.',
     problems: {
       empty: 'Enter your phone number.',
@@ -39,7 +39,7 @@ export const authStrings = {
   },
   setup: {
     title: 'Make it yours',
-    introduction: 'This is how other fans see you. Your number stays private.',
+    introduction: 'Fans see your name, never your number.',
     displayName: 'Display name',
     displayNamePlaceholder: 'What your mates call you',
     username: 'Username',
@@ -50,7 +50,12 @@ export const authStrings = {
     usernameLength: 'Use {{min}} to {{max}} characters.',
     submit: 'Join Floodlight',
   },
-  avatar: { add: 'Add a photo', change: 'Change photo', remove: 'Remove photo' },
+  avatar: {
+    add: 'Add a photo',
+    change: 'Change photo',
+    remove: 'Remove photo',
+    hint: 'A photo is optional',
+  },
   suspension: {
     title: 'Account suspended',
     temporary: 'A moderator suspended your account. You can sign in again on {{date}} at {{time}}.',

@@ -26,6 +26,7 @@ export const forumStrings = {
     active: '· last reply {{time}}',
   },
   topic: {
+    title: 'Topic',
     unavailableTitle: 'This topic isn’t available',
     copyDraft: 'Copy your unsent reply',
     menu: 'Topic options',
@@ -57,7 +58,8 @@ export const forumStrings = {
   },
   replies: {
     heading: 'Replies',
-    empty: 'Be the first to reply and earn 5 points.',
+    emptyTitle: 'No replies yet',
+    emptyMessage: 'Be the first to reply and earn 5 points.',
     showEarlier: 'Show earlier replies',
     firstUnread: 'New',
     newCount_one: '1 new reply',
@@ -65,7 +67,7 @@ export const forumStrings = {
     manyNew: '99+ new replies',
     jumpToLatest: 'Jump to latest',
     unavailable: 'That reply is no longer available.',
-    inTopic: 'In {{title}}',
+    inTopic: 'In “{{title}}”',
     menu: 'Options for the reply by {{name}}',
     share: 'Share reply',
     edit: 'Edit reply',

@@ -35,9 +35,9 @@ export const friendsStrings = {
   },
   find: {
     title: 'Find friends',
-    search: 'Search by name or username',
+    search: 'Search for a fan',
     suggestions: 'Suggested for you',
-    active: 'Active on Floodlight',
+    active: 'Recently active',
     noSuggestionsTitle: 'No suggestions yet',
     noSuggestionsMessage: 'Search for someone you know by name or username.',
     noResultsTitle: 'No one found',

@@ -1,4 +1,5 @@
 export const mediaStrings = {
+  add: 'Add',
   addPhotos: 'Add photos',
   attachedCount: '{{count}} of {{maxCount}}',
   photo: 'Photo {{number}} of {{total}}',

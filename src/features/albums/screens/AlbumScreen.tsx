@@ -103,6 +103,7 @@ export function AlbumScreen({ route }: ScreenProps<'Album'>) {
   }
   return (
     <QueryFallbackScreen
+      title={t('title')}
       query={query}
       skeleton={<AlbumGridSkeleton />}
       unavailable={<UnavailableState title={t('unavailableTitle')} />}

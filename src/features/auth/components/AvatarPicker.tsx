@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
+import { Text } from '../../../shared/components/Text';
 import { Avatar, type AvatarUser } from '../../../shared/components/users/Avatar';
 import { deleteLocalPhotos, type LocalPhoto } from '../../../shared/media/photo';
 import { PhotoImage } from '../../../shared/media/PhotoImage';
@@ -34,7 +35,7 @@ export function AvatarPicker({ user, photo, onChange, onRetryUpload }: AvatarPic
   }
 
   return (
-    <View className="items-center gap-1">
+    <View className="-mb-3 items-center gap-1">
       <View>
         <Avatar user={user} size={104} />
         {photo && (
@@ -53,14 +54,18 @@ export function AvatarPicker({ user, photo, onChange, onRetryUpload }: AvatarPic
           />
         </View>
       </View>
-      {hasPhoto && (
-        <Button
-          variant="text"
-          size="small"
-          label={t('avatar.remove')}
-          onPress={() => replacePhoto(undefined)}
-        />
-      )}
+      <View className="min-h-10 justify-center">
+        {hasPhoto ? (
+          <Button
+            variant="text"
+            size="small"
+            label={t('avatar.remove')}
+            onPress={() => replacePhoto(undefined)}
+          />
+        ) : (
+          <Text variant="meta">{t('avatar.hint')}</Text>
+        )}
+      </View>
     </View>
   );
 }

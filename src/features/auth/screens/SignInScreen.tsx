@@ -63,7 +63,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             />
           </Text>
         </Pressable>
-        <Text variant="meta" className="-mx-4 text-center">
+        <Text variant="meta" className="text-center">
           {t('phone.independence')}
         </Text>
         <Pressable

@@ -30,6 +30,7 @@ function UnavailableTopic({ topicId }: { topicId: string }) {
 }
 
 export function TopicScreen({ route: { params } }: ScreenProps<'Topic'>) {
+  const { t } = useTranslation('forum');
   const query = useTopic(params.topicId);
 
   if (query.data) {
@@ -37,6 +38,7 @@ export function TopicScreen({ route: { params } }: ScreenProps<'Topic'>) {
   }
   return (
     <QueryFallbackScreen
+      title={t('topic.title')}
       query={query}
       skeleton={<TopicSkeleton />}
       unavailable={<UnavailableTopic topicId={params.topicId} />}

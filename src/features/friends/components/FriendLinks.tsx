@@ -13,14 +13,14 @@ export function FriendLinks() {
   return (
     <Card isPadded={false}>
       <SettingsRow
-        icon="mail-outline"
+        icon="mail"
         title={t('requests.title')}
         subtitle={requestCount > 0 ? t('requests.waiting', { count: requestCount }) : undefined}
         badgeCount={requestCount}
         onPress={() => navigation.navigate('FriendRequests')}
       />
       <SettingsRow
-        icon="person-add-outline"
+        icon="person-add"
         title={t('find.title')}
         onPress={() => navigation.navigate('FindFriends')}
       />

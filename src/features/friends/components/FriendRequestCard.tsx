@@ -3,6 +3,11 @@ import { View } from 'react-native';
 import type { Schema } from '../../../shared/api/schema';
 import { Button, type ButtonProps } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
+import {
+  AuthorSkeleton,
+  Skeleton,
+  SkeletonGroup,
+} from '../../../shared/components/states/Skeleton';
 import { Text } from '../../../shared/components/Text';
 import { UserRow } from '../../../shared/components/users/UserRow';
 import { formatRelativeTime } from '../../../shared/format/time';
@@ -61,5 +66,16 @@ export function FriendRequestCard({ request, direction }: FriendRequestCardProps
         )}
       </View>
     </Card>
+  );
+}
+
+export function FriendRequestsSkeleton() {
+  return (
+    <SkeletonGroup count={3}>
+      <Card className="gap-3.5">
+        <AuthorSkeleton />
+        <Skeleton className="h-10 rounded-full" />
+      </Card>
+    </SkeletonGroup>
   );
 }

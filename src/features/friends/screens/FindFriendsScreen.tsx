@@ -5,42 +5,11 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../shared/components/layout/Screen';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
-import { Text } from '../../../shared/components/Text';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { useUserSearch } from '../../messages/hooks/useUserSearch';
 import { CandidateList } from '../components/CandidateList';
+import { FriendSuggestions } from '../components/FriendSuggestions';
 import { useFriendRequestCount } from '../hooks/useFriendRequests';
-import { useFriendSuggestions } from '../hooks/useFriendSuggestions';
-
-function Suggestions() {
-  const { t } = useTranslation('friends');
-  const query = useFriendSuggestions();
-  const candidates = query.data?.map(({ user, mutualFriendCount: count }) => ({
-    user,
-    subtitle: count > 0 ? t('mutualFriends', { count }) : t('find.active'),
-  }));
-
-  return (
-    <CandidateList
-      query={query}
-      candidates={candidates}
-      header={
-        candidates?.length ? (
-          <Text role="heading" variant="sectionLabel" className="pb-3.5">
-            {t('find.suggestions')}
-          </Text>
-        ) : undefined
-      }
-      empty={
-        <EmptyState
-          icon="people-outline"
-          title={t('find.noSuggestionsTitle')}
-          message={t('find.noSuggestionsMessage')}
-        />
-      }
-    />
-  );
-}
 
 function SearchResults({ text }: { text: string }) {
   const { t } = useTranslation('friends');
@@ -82,7 +51,7 @@ export function FindFriendsScreen({ navigation }: ScreenProps<'FindFriends'>) {
         onChangeText={setText}
         className="mx-gutter mb-4"
       />
-      {text.trim() === '' ? <Suggestions /> : <SearchResults text={text} />}
+      {text.trim() === '' ? <FriendSuggestions /> : <SearchResults text={text} />}
     </Screen>
   );
 }

@@ -6,9 +6,8 @@ import { Screen } from '../../../shared/components/layout/Screen';
 import { PagedList } from '../../../shared/components/lists/PagedList';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
-import { CardListSkeleton } from '../../../shared/components/states/Skeleton';
 import type { ScreenProps } from '../../../shared/navigation/types';
-import { FriendRequestCard } from '../components/FriendRequestCard';
+import { FriendRequestCard, FriendRequestsSkeleton } from '../components/FriendRequestCard';
 import { useFriendRequests } from '../hooks/useFriendRequests';
 import type { RequestDirection } from '../services/friendsApi';
 
@@ -45,7 +44,7 @@ export function FriendRequestsScreen({ navigation }: ScreenProps<'FriendRequests
         items={query.data}
         keyExtractor={(request) => request.user.id}
         renderItem={({ item }) => <FriendRequestCard request={item} direction={direction} />}
-        skeleton={<CardListSkeleton count={3} />}
+        skeleton={<FriendRequestsSkeleton />}
         empty={
           <EmptyState
             icon="people-outline"

@@ -41,7 +41,7 @@ export const NotificationRow = memo(function NotificationRow({
         <Text
           variant="bodyStrong"
           color={isUnread ? 'textPrimary' : 'textSecondary'}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {toLeftToRightSentence(title)}
         </Text>
@@ -49,7 +49,7 @@ export const NotificationRow = memo(function NotificationRow({
           <Text
             variant="bodySmall"
             color={isUnread ? 'textSecondary' : 'textTertiary'}
-            numberOfLines={3}
+            numberOfLines={2}
           >
             {body}
           </Text>

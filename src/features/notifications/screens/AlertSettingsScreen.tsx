@@ -14,13 +14,13 @@ import { AlertPermissionCard } from '../components/AlertPermissionCard';
 import { useNotificationSettings } from '../hooks/useNotificationSettings';
 
 const categories: { category: Schema<'NotificationCategory'>; icon: IconName }[] = [
-  { category: 'messages', icon: 'chatbubble-outline' },
-  { category: 'forum', icon: 'newspaper-outline' },
-  { category: 'rooms', icon: 'mic-outline' },
-  { category: 'friends', icon: 'people-outline' },
-  { category: 'feed', icon: 'heart-outline' },
-  { category: 'trophies', icon: 'trophy-outline' },
-  { category: 'games', icon: 'dice-outline' },
+  { category: 'messages', icon: 'chatbubble' },
+  { category: 'forum', icon: 'newspaper' },
+  { category: 'rooms', icon: 'mic' },
+  { category: 'friends', icon: 'people' },
+  { category: 'feed', icon: 'heart' },
+  { category: 'trophies', icon: 'trophy' },
+  { category: 'games', icon: 'dice' },
 ];
 
 export function AlertSettingsScreen() {
@@ -29,7 +29,14 @@ export function AlertSettingsScreen() {
 
   return (
     <Screen header={<DetailHeader title={t('settings.title')} />}>
-      <QueryView query={query} skeleton={<UserListSkeleton count={categories.length} />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <Card>
+            <UserListSkeleton count={categories.length} />
+          </Card>
+        }
+      >
         {() => (
           <ScrollContent>
             <AlertPermissionCard />

@@ -15,7 +15,7 @@ interface PostResultCardProps {
 }
 
 export function PostResultCard({ result, searchText }: PostResultCardProps) {
-  const { t } = useTranslation(['search', 'forum']);
+  const { t } = useTranslation('forum');
   const navigation = useNavigation();
   const { topicId, topicTitle, sequence, author, excerpt, replyCount } = result;
   const isTopic = sequence === 0;
@@ -29,7 +29,7 @@ export function PostResultCard({ result, searchText }: PostResultCardProps) {
           <IconLabel
             icon="chatbubble-outline"
             text={formatCompactCount(replyCount)}
-            label={t('forum:replyCount', { count: replyCount })}
+            label={t('replyCount', { count: replyCount })}
           />
         )
       }
@@ -41,7 +41,7 @@ export function PostResultCard({ result, searchText }: PostResultCardProps) {
         </MatchedText>
       ) : (
         <Text variant="metaStrong" color="textTertiary" numberOfLines={1}>
-          {t('inTopic', { title: topicTitle })}
+          {t('replies.inTopic', { title: topicTitle })}
         </Text>
       )}
       {excerpt ? (

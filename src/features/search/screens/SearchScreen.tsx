@@ -3,24 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../../shared/components/forms/SearchField';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../shared/components/layout/Screen';
-import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
-import { EmptyState } from '../../../shared/components/states/EmptyState';
+import { FriendSuggestions } from '../../friends/components/FriendSuggestions';
 import { UserSearchResults } from '../../messages/components/UserSearchResults';
+import { PostSearchPrompt } from '../components/PostSearchPrompt';
 import { PostSearchResults } from '../components/PostSearchResults';
 
 const scopes = ['topic', 'reply', 'user'] as const;
 type Scope = (typeof scopes)[number];
 
 function SearchResults({ scope, text }: { scope: Scope; text: string }) {
-  const { t } = useTranslation('search');
-
   if (text.trim() === '') {
-    return (
-      <ScrollContent>
-        <EmptyState icon="search-outline" title={t('startTitle')} message={t('startMessage')} />
-      </ScrollContent>
-    );
+    return scope === 'user' ? <FriendSuggestions /> : <PostSearchPrompt />;
   }
   return scope === 'user' ? (
     <UserSearchResults text={text} />

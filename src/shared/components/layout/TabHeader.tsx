@@ -16,6 +16,7 @@ export function TabHeader({ title }: { title: string }) {
         variant="heading"
         color="primary"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         className="ml-0.5 flex-1"
       >
         {title}

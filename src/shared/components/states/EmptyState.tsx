@@ -33,7 +33,12 @@ export function EmptyState({
         <Glow size={isCompact ? 96 : 144} />
         <Icon name={icon} size={isCompact ? 38 : 58} color={iconColor} />
       </View>
-      <Text role="heading" variant={isCompact ? 'heading' : 'title'} className="mt-1 text-center">
+      <Text
+        role="heading"
+        variant={isCompact ? 'heading' : 'title'}
+        maxFontSizeMultiplier={1.15}
+        className="mt-1 text-center"
+      >
         {title}
       </Text>
       <Text color="textSecondary" className="mt-2.5 max-w-[310px] text-center">

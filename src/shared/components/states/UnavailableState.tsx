@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '../layout/DetailHeader';
 import { Screen } from '../layout/Screen';
+import { ScrollContent } from '../layout/ScrollContent';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 
 /** Replaces a target that was removed or is hidden from the user. */
@@ -26,7 +27,9 @@ export function UnavailableState(props: Partial<EmptyStateProps>) {
 export function UnavailableScreen() {
   return (
     <Screen header={<DetailHeader />}>
-      <UnavailableState />
+      <ScrollContent>
+        <UnavailableState />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -55,6 +55,9 @@ export function TopicFields({ control, storedPoll }: TopicFieldsProps) {
       <FormTextField
         control={control}
         name="title"
+        multiline
+        minHeight={51}
+        submitBehavior="blurAndSubmit"
         label={t('form.titleLabel')}
         placeholder={t('form.titlePlaceholder')}
         maxLength={fieldLimits.topicTitle.max}

@@ -2,24 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../../shared/components/Card';
-import type { IconName } from '../../../../shared/components/Icon';
 import { IconLabel } from '../../../../shared/components/IconLabel';
 import { IconTile } from '../../../../shared/components/IconTile';
 import { Text } from '../../../../shared/components/Text';
 import { formatCompactCount } from '../../../../shared/format/numbers';
 import { formatRelativeTime } from '../../../../shared/format/time';
 import { useNow } from '../../../../shared/hooks/useNow';
-import type { ColorName } from '../../../../shared/theme/tokens';
+import { categoryStyles } from '../../categoryStyles';
 import type { Category } from '../../types';
-
-const tiles: Record<Category['icon'], { icon: IconName; color: ColorName }> = {
-  general: { icon: 'chatbubbles', color: 'accentPink' },
-  matchDay: { icon: 'football', color: 'primary' },
-  transfers: { icon: 'swap-horizontal', color: 'accentCoral' },
-  tactics: { icon: 'git-network', color: 'accentTeal' },
-  awayDays: { icon: 'bus', color: 'rewardAccent' },
-  kits: { icon: 'shirt', color: 'accentViolet' },
-};
 
 export function CategoryCard({ category }: { category: Category }) {
   const { t } = useTranslation('forum');
@@ -30,7 +20,7 @@ export function CategoryCard({ category }: { category: Category }) {
   return (
     <Card onPress={() => navigation.navigate('TopicList', { categoryId: id })} className="gap-2.5">
       <View className="flex-row items-center gap-3">
-        <IconTile {...tiles[category.icon]} />
+        <IconTile {...categoryStyles[category.icon]} />
         <View className="flex-1">
           <Text variant="rowTitleLarge" numberOfLines={1}>
             {name}

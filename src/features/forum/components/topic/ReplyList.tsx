@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PagingIndicator } from '../../../../shared/components/lists/PagingIndicator';
 import { QueryList } from '../../../../shared/components/lists/QueryList';
-import { Text } from '../../../../shared/components/Text';
+import { EmptyState } from '../../../../shared/components/states/EmptyState';
 import { useAccountId } from '../../../../shared/session/sessionStore';
 import { layout } from '../../../../shared/theme/tokens';
 import { useNewReplyCount } from '../../hooks/useNewReplyCount';
@@ -126,7 +126,16 @@ export function ReplyList({
         onRefresh={() => refreshTopic(topicId)}
         hasFloatingButton={newReplyCount > 0}
         skeleton={<ReplyListSkeleton />}
-        empty={newReplyCount === 0 && <Text color="textSecondary">{t('replies.empty')}</Text>}
+        empty={
+          newReplyCount === 0 && (
+            <EmptyState
+              isCompact
+              icon="chatbubble-outline"
+              title={t('replies.emptyTitle')}
+              message={t('replies.emptyMessage')}
+            />
+          )
+        }
       />
       <ReplyListControls
         replies={replies}
