@@ -107,7 +107,6 @@ test('a topic is posted with a photo, and edited to add another', async ({ membe
   await getButton(page, 'Post topic').click();
   await getButton(page, /^Photos My shirt collection/).click();
 
-  await getButton(page, 'Topic options').click();
   await getButton(page, 'Edit topic').click();
   await pickPhotos(page, 'Add photos', ['tactics.jpg']);
   await expect(getButton(page, 'Remove photo 2')).toBeVisible();

@@ -35,6 +35,11 @@ test('album', async ({ openApp }) => {
   await expect(page.getByText('1 photo wasn’t added.')).toBeVisible();
   await captureScreen(page, 'album-uploads');
 
+  await page.getByRole('button', { name: 'Photo not added' }).click();
+  await expect(page.getByRole('button', { name: 'Discard' })).toBeInViewport();
+  await captureScreen(page, 'album-upload-menu');
+
+  await page.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('button', { name: 'Album options' }).click();
   await page.getByRole('button', { name: 'Rename album' }).click();
   await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport();

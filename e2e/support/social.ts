@@ -20,7 +20,7 @@ export async function uploadPhoto({ token }: ApiUser, fileName: string): Promise
   return (await sendRequest<{ id: string }>('post', '/media', { token, body })).id;
 }
 
-function sendFriendRequest(requester: ApiUser, recipient: ApiUser) {
+export function sendFriendRequest(requester: ApiUser, recipient: ApiUser) {
   return requester.api.put('/friend-requests/{userId}', { path: { userId: recipient.user.id } });
 }
 
