@@ -1120,7 +1120,7 @@ paths:
       operationId: getUnreadMessageCount
       responses:
         '200':
-          description: The number of unread messages in all conversations.
+          description: The number of unread messages in all conversations, up to 100.
           content:
             application/json:
               schema:
@@ -1363,7 +1363,7 @@ paths:
       operationId: getUnreadNotificationCount
       responses:
         '200':
-          description: The number of unread notifications.
+          description: The number of unread notifications, up to 100.
           content:
             application/json:
               schema:

@@ -25,6 +25,7 @@ CREATE TABLE rooms (
   created_at timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX rooms_live_topic_index ON rooms (topic_id) WHERE state = 'live';
+CREATE INDEX rooms_live_index ON rooms (participant_count, position) WHERE state = 'live';
 CREATE INDEX rooms_scheduled_index ON rooms (scheduled_at, position) WHERE state = 'scheduled';
 CREATE INDEX rooms_host_index ON rooms (host_id, state);
 CREATE INDEX rooms_purge_index ON rooms (purge_at) WHERE purge_at IS NOT NULL;

@@ -26,6 +26,7 @@ CREATE TABLE popularity_histogram (
   score integer NOT NULL,
   user_count integer NOT NULL
 );
+CREATE INDEX popularity_histogram_index ON popularity_histogram (week, score) INCLUDE (user_count);
 
 CREATE FUNCTION append_to_popularity_histogram() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -18,7 +18,7 @@ paths:
       operationId: getUnreadMessageCount
       responses:
         '200':
-          description: The number of unread messages in all conversations.
+          description: The number of unread messages in all conversations, up to 100.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/UnreadCount' }

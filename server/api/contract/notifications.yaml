@@ -17,7 +17,7 @@ paths:
       operationId: getUnreadNotificationCount
       responses:
         '200':
-          description: The number of unread notifications.
+          description: The number of unread notifications, up to 100.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/UnreadCount' }

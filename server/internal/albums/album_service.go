@@ -54,7 +54,8 @@ func (s *Service) CreateAlbum(ctx context.Context, ownerID uuid.UUID, request ap
 		if state == nil || !state.IsOwn {
 			return apierror.IDConflict(request.ID)
 		}
-		return trophies.Award(ctx, tx, ownerID, trophies.FirstAlbum)
+		trophies.Award(tx, ownerID, trophies.FirstAlbum)
+		return nil
 	})
 	if err != nil {
 		return api.Album{}, err

@@ -1,11 +1,6 @@
 package database
 
-import (
-	"context"
-	"fmt"
-
-	"github.com/google/uuid"
-)
+import "github.com/google/uuid"
 
 // SubjectUserEvents is published with a user's id after events were added to that user's stream.
 const SubjectUserEvents = "user.events"
@@ -22,11 +17,11 @@ func (tx *Tx) AppendEvent(userID uuid.UUID, eventType string, entityID uuid.UUID
 	tx.events = append(tx.events, userEvent{userID: userID, eventType: eventType, entityID: entityID})
 }
 
-// writeEvents locks the stream counters in user id order, and last, which rules out a deadlock on
+// queueEvents locks the stream counters in user id order, and last, which rules out a deadlock on
 // them. Holding each counter until commit makes a user's events commit in id order.
-func (tx *Tx) writeEvents(ctx context.Context) error {
+func (tx *Tx) queueEvents() {
 	if len(tx.events) == 0 {
-		return nil
+		return
 	}
 	var userIDs, entityIDs []uuid.UUID
 	var eventTypes []string
@@ -36,7 +31,7 @@ func (tx *Tx) writeEvents(ctx context.Context) error {
 		entityIDs = append(entityIDs, event.entityID)
 		tx.PublishAfterCommit(SubjectUserEvents, event.userID)
 	}
-	_, err := tx.Exec(ctx, `
+	tx.Queue(`
 		WITH events AS (
 			SELECT user_id, type, entity_id,
 				row_number() OVER (PARTITION BY user_id ORDER BY position DESC) - 1 AS later_count
@@ -53,8 +48,4 @@ func (tx *Tx) writeEvents(ctx context.Context) error {
 		SELECT user_id, last_event_id - later_count, type, entity_id, $4
 		FROM events JOIN streams USING (user_id)`,
 		userIDs, eventTypes, entityIDs, tx.Now)
-	if err != nil {
-		return fmt.Errorf("write %d user events: %w", len(tx.events), err)
-	}
-	return nil
 }

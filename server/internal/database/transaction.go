@@ -3,26 +3,29 @@ package database
 import (
 	"context"
 	"errors"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"floodlight/internal/pubsub"
 )
 
 const maxTransactionAttempts = 4
 
-// Tx is a transaction that buffers user events and pub/sub messages.
+// Tx is a transaction that buffers queued statements, user events and pub/sub messages.
 type Tx struct {
-	pgx.Tx
 	// Now is the time of everything that the transaction writes.
 	Now time.Time
 
-	events   []userEvent
-	messages []pubsub.Message
+	connection *pgx.Conn
+	queued     pgx.Batch
+	events     []userEvent
+	messages   []pubsub.Message
 }
 
 // PublishAfterCommit sends a wake-up about the entity id to every instance once the transaction has
@@ -48,12 +51,18 @@ func RunTransaction(ctx context.Context, db *DB, work func(tx *Tx) error) error 
 
 func attemptTransaction(ctx context.Context, db *DB, work func(tx *Tx) error) error {
 	var tx *Tx
-	err := pgx.BeginFunc(ctx, db, func(transaction pgx.Tx) error {
-		tx = &Tx{Tx: transaction, Now: db.Now()}
-		if err := work(tx); err != nil {
-			return err
+	// The pool closes a connection that is released inside a transaction, which also rolls it back.
+	err := db.AcquireFunc(ctx, func(pooled *pgxpool.Conn) error {
+		tx = &Tx{Now: db.Now(), connection: pooled.Conn()}
+		tx.Queue(`BEGIN`)
+		err := work(tx)
+		if err == nil {
+			err = tx.commit(ctx)
 		}
-		return tx.writeEvents(ctx)
+		if err != nil {
+			tx.rollBack(ctx)
+		}
+		return err
 	})
 	if err != nil {
 		return err
@@ -62,6 +71,27 @@ func attemptTransaction(ctx context.Context, db *DB, work func(tx *Tx) error) er
 		db.bus.Publish(message)
 	}
 	return nil
+}
+
+func (tx *Tx) commit(ctx context.Context) error {
+	// The callback of a queued statement can still append an event or refuse the transaction.
+	if err := tx.SendQueued(ctx); err != nil {
+		return err
+	}
+	tx.queueEvents()
+	tx.Queue(`COMMIT`).Exec(func(result pgconn.CommandTag) error {
+		if result.String() == "ROLLBACK" {
+			return pgx.ErrTxCommitRollback
+		}
+		return nil
+	})
+	return tx.SendQueued(ctx)
+}
+
+func (tx *Tx) rollBack(ctx context.Context) {
+	if _, err := tx.connection.Exec(ctx, `ROLLBACK`); err != nil {
+		slog.DebugContext(ctx, "rolling back failed", "error", err)
+	}
 }
 
 func isDeadlock(err error) bool {

@@ -35,7 +35,7 @@ func (s *Service) CreateComment(ctx context.Context, authorID, postID uuid.UUID,
 			return err
 		}
 		created = api.CreatedComment{Comment: *comment, CommentCount: post.CommentCount + 1}
-		return notifications.Create(ctx, tx, notifications.Occurrence{
+		notifications.Create(tx, notifications.Occurrence{
 			Type:        api.NotificationTypeComment,
 			ActorID:     &authorID,
 			SourceID:    comment.ID,
@@ -43,6 +43,7 @@ func (s *Service) CreateComment(ctx context.Context, authorID, postID uuid.UUID,
 			TargetRoute: buildPostRoute(postID),
 			Preview:     comment.Text,
 		}, post.AuthorID)
+		return nil
 	})
 	return created, err
 }

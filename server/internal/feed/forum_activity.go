@@ -10,39 +10,35 @@ import (
 )
 
 // RecordTopicOpened adds the forum activity of a topic that tx has inserted.
-func RecordTopicOpened(ctx context.Context, tx *database.Tx, authorID, topicID uuid.UUID) error {
-	return recordForumActivity(ctx, tx, authorID, topicID, nil)
+func RecordTopicOpened(tx *database.Tx, authorID, topicID uuid.UUID) {
+	recordForumActivity(tx, authorID, topicID, nil)
 }
 
 // RecordReply adds the forum activity of a reply that tx has inserted. If the author already has an
 // item for the topic on this UTC day, that item moves up and shows the reply.
-func RecordReply(ctx context.Context, tx *database.Tx, authorID, topicID, replyID uuid.UUID) error {
-	return recordForumActivity(ctx, tx, authorID, topicID, &replyID)
+func RecordReply(tx *database.Tx, authorID, topicID, replyID uuid.UUID) {
+	recordForumActivity(tx, authorID, topicID, &replyID)
 }
 
-func recordForumActivity(ctx context.Context, tx *database.Tx, authorID, topicID uuid.UUID, replyID *uuid.UUID) error {
-	_, err := tx.Exec(ctx, `
+func recordForumActivity(tx *database.Tx, authorID, topicID uuid.UUID, replyID *uuid.UUID) {
+	tx.Queue(`
 		INSERT INTO feed_items (author_id, type, topic_id, topic_author_id, activity_day, reply_id, created_at)
 		SELECT $1, 'forumActivity', id, author_id, ($4::timestamptz AT TIME ZONE 'UTC')::date, $3, $4
 		FROM topics WHERE id = $2
 		ON CONFLICT (topic_id, author_id, activity_day)
 			DO UPDATE SET reply_id = $3, created_at = $4, position = DEFAULT`,
 		authorID, topicID, replyID, tx.Now)
-	if err != nil {
-		return fmt.Errorf("record activity in topic %s: %w", topicID, err)
-	}
-	return nil
 }
 
 // RemoveReplyActivity makes the item that shows replyID fall back to its author's latest other post
 // in the topic on that day, and deletes the item if there is none. The caller holds the topic's lock.
-func RemoveReplyActivity(ctx context.Context, tx *database.Tx, topicID, replyID uuid.UUID) error {
+func RemoveReplyActivity(ctx context.Context, tx *database.Tx, authorID, topicID, replyID uuid.UUID) error {
 	_, err := tx.Exec(ctx, `
 		WITH item AS (
-			SELECT id, author_id, activity_day FROM feed_items WHERE topic_id = $1 AND reply_id = $2
+			SELECT id, author_id, activity_day FROM feed_items WHERE topic_id = $1 AND author_id = $3 AND reply_id = $2
 		), posts AS (
 			SELECT id AS reply_id, sequence, author_id, created_at FROM replies
-			WHERE author_id = (SELECT author_id FROM item) AND topic_id = $1 AND id <> $2 AND NOT removed
+			WHERE author_id = $3 AND topic_id = $1 AND id <> $2 AND NOT removed
 			UNION ALL
 			SELECT NULL, 0, author_id, created_at FROM topics WHERE id = $1
 		), fallback AS (
@@ -54,7 +50,7 @@ func RemoveReplyActivity(ctx context.Context, tx *database.Tx, topicID, replyID 
 			FROM fallback WHERE feed_items.id = fallback.id
 		)
 		DELETE FROM feed_items WHERE id IN (SELECT id FROM item) AND NOT EXISTS (SELECT FROM fallback)`,
-		topicID, replyID)
+		topicID, replyID, authorID)
 	if err != nil {
 		return fmt.Errorf("remove the activity of reply %s: %w", replyID, err)
 	}

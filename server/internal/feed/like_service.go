@@ -21,7 +21,7 @@ func (s *Service) AddLike(ctx context.Context, userID, postID uuid.UUID) (api.Li
 			return err
 		}
 		state.LikeCount++
-		err = notifications.Create(ctx, tx, notifications.Occurrence{
+		notifications.Create(tx, notifications.Occurrence{
 			Type:        api.NotificationTypeLike,
 			ActorID:     &userID,
 			SourceID:    postID,
@@ -29,9 +29,6 @@ func (s *Service) AddLike(ctx context.Context, userID, postID uuid.UUID) (api.Li
 			TargetRoute: buildPostRoute(postID),
 			Preview:     post.Caption,
 		}, post.AuthorID)
-		if err != nil {
-			return err
-		}
 		return leaderboard.AddCredits(ctx, tx, leaderboard.KindLike,
 			leaderboard.Credit{RecipientID: post.AuthorID, GiverID: userID, GivenAt: tx.Now})
 	})

@@ -38,7 +38,8 @@ func (s *Service) CreatePhotoPost(ctx context.Context, authorID uuid.UUID, reque
 		if err := media.SetImages(ctx, tx, authorID, content, request.ImageIds); err != nil {
 			return err
 		}
-		return trophies.Award(ctx, tx, authorID, trophies.FirstPhotoPost)
+		trophies.Award(tx, authorID, trophies.FirstPhotoPost)
+		return nil
 	})
 	if err != nil {
 		return api.FeedItem{}, err

@@ -62,7 +62,8 @@ func createPoll(ctx context.Context, tx *database.Tx, authorID, topicID uuid.UUI
 	if err := insertPoll(ctx, tx, topicID, definition); err != nil {
 		return err
 	}
-	return trophies.Award(ctx, tx, authorID, trophies.FirstPoll)
+	trophies.Award(tx, authorID, trophies.FirstPoll)
+	return nil
 }
 
 // editPoll applies the poll part of an edit to a locked topic.

@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"floodlight/internal/api"
 	"floodlight/internal/apierror"
@@ -58,10 +59,8 @@ var (
 )
 
 // creditNewPost counts a new post against its author's posting limit, and awards its points and trophy.
-func creditNewPost(ctx context.Context, tx *database.Tx, kind postKind, authorID, postID uuid.UUID) error {
-	var postCount, windowCount int
-	var windowEndsAt time.Time
-	err := tx.QueryRow(ctx, `
+func creditNewPost(tx *database.Tx, kind postKind, authorID, postID uuid.UUID) {
+	tx.Queue(`
 		INSERT INTO posting_counters AS counter (user_id, post_type, post_count, window_ends_at, window_count)
 		VALUES ($1, $2, 1, $4, 1)
 		ON CONFLICT (user_id, post_type) DO UPDATE SET
@@ -69,23 +68,26 @@ func creditNewPost(ctx context.Context, tx *database.Tx, kind postKind, authorID
 			window_ends_at = CASE WHEN counter.window_ends_at > $3 THEN counter.window_ends_at ELSE $4 END,
 			window_count = CASE WHEN counter.window_ends_at > $3 THEN counter.window_count + 1 ELSE 1 END
 		RETURNING post_count, window_count, window_ends_at`,
-		authorID, kind.postType, tx.Now, tx.Now.Add(kind.postingWindow)).Scan(&postCount, &windowCount, &windowEndsAt)
-	if err != nil {
-		return fmt.Errorf("count a new %s: %w", kind.postType, err)
-	}
-	if windowCount > kind.postingLimit {
-		message := fmt.Sprintf("the limit is %d %s in %s", kind.postingLimit, kind.table, kind.postingWindow)
-		return apierror.TooManyRequests(api.ErrorCodeRateLimited, message, windowEndsAt.Sub(tx.Now))
-	}
-
-	err = points.Award(ctx, tx, points.Entry{
+		authorID, kind.postType, tx.Now, tx.Now.Add(kind.postingWindow),
+	).QueryRow(func(row pgx.Row) error {
+		var postCount, windowCount int
+		var windowEndsAt time.Time
+		if err := row.Scan(&postCount, &windowCount, &windowEndsAt); err != nil {
+			return fmt.Errorf("count a new %s: %w", kind.postType, err)
+		}
+		if windowCount > kind.postingLimit {
+			message := fmt.Sprintf("the limit is %d %s in %s", kind.postingLimit, kind.table, kind.postingWindow)
+			return apierror.TooManyRequests(api.ErrorCodeRateLimited, message, windowEndsAt.Sub(tx.Now))
+		}
+		if trophy, isMilestone := kind.milestones[postCount]; isMilestone {
+			trophies.Award(tx, authorID, trophy)
+		}
+		return nil
+	})
+	points.Award(tx, points.Entry{
 		UserID: authorID, ActorID: authorID, Amount: kind.pointAmount,
 		Reason: kind.pointReason, SourceType: kind.pointSource, SourceID: postID,
 	})
-	if trophy, isMilestone := kind.milestones[postCount]; err == nil && isMilestone {
-		return trophies.Award(ctx, tx, authorID, trophy)
-	}
-	return err
 }
 
 // isReplay reports whether a create request repeats an earlier one. storedAuthorID is the author of the

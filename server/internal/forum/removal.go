@@ -88,7 +88,7 @@ func RemoveReply(ctx context.Context, tx *database.Tx, replyID uuid.UUID) error 
 	if err != nil {
 		return fmt.Errorf("update the counters of topic %s: %w", topicID, err)
 	}
-	if err := feed.RemoveReplyActivity(ctx, tx, *topicID, replyID); err != nil {
+	if err := feed.RemoveReplyActivity(ctx, tx, replies[0].AuthorID, *topicID, replyID); err != nil {
 		return err
 	}
 	if err := revokeCredit(ctx, tx, replyPosts, replies...); err != nil {

@@ -78,12 +78,8 @@ func appendReply(ctx context.Context, tx *database.Tx, authorID uuid.UUID, topic
 	if err != nil {
 		return api.Reply{}, err
 	}
-	if err := feed.RecordReply(ctx, tx, authorID, topic.ID, reply.ID); err != nil {
-		return api.Reply{}, err
-	}
-	if err := creditNewPost(ctx, tx, replyPosts, authorID, reply.ID); err != nil {
-		return api.Reply{}, err
-	}
+	feed.RecordReply(tx, authorID, topic.ID, reply.ID)
+	creditNewPost(tx, replyPosts, authorID, reply.ID)
 	tx.PublishAfterCommit(subjectTopicChanged, topic.ID)
 	return reply, notifyOfReply(ctx, tx, topic, reply)
 }
@@ -105,20 +101,20 @@ func notifyOfReply(ctx context.Context, tx *database.Tx, topic replyTarget, repl
 		quotedUserID := reply.Quote.Source.Author.ID
 		isAccepted, err := acceptsNotifications(ctx, tx, quotedUserID, topic.topicHeader)
 		if err == nil && isAccepted {
-			err = notifyUser(ctx, tx, quotedUserID, api.NotificationTypeQuote, topic.topicHeader, reply)
+			notifyUser(tx, quotedUserID, api.NotificationTypeQuote, topic.topicHeader, reply)
 		}
 		if err != nil || quotedUserID == topic.AuthorID {
 			return err
 		}
 	}
-	if topic.IsMutedByAuthor {
-		return nil
+	if !topic.IsMutedByAuthor {
+		notifyUser(tx, topic.AuthorID, api.NotificationTypeTopicReply, topic.topicHeader, reply)
 	}
-	return notifyUser(ctx, tx, topic.AuthorID, api.NotificationTypeTopicReply, topic.topicHeader, reply)
+	return nil
 }
 
-func notifyUser(ctx context.Context, tx *database.Tx, recipientID uuid.UUID, notificationType api.NotificationType, topic topicHeader, reply api.Reply) error {
-	return notifications.Create(ctx, tx, notifications.Occurrence{
+func notifyUser(tx *database.Tx, recipientID uuid.UUID, notificationType api.NotificationType, topic topicHeader, reply api.Reply) {
+	notifications.Create(tx, notifications.Occurrence{
 		Type:        notificationType,
 		ActorID:     &reply.Author.ID,
 		SourceID:    reply.ID,

@@ -62,10 +62,9 @@ func openTopic(ctx context.Context, tx *database.Tx, authorID uuid.UUID, request
 			return err
 		}
 	}
-	if err := feed.RecordTopicOpened(ctx, tx, authorID, request.ID); err != nil {
-		return err
-	}
-	return creditNewPost(ctx, tx, topicPosts, authorID, request.ID)
+	feed.RecordTopicOpened(tx, authorID, request.ID)
+	creditNewPost(tx, topicPosts, authorID, request.ID)
+	return nil
 }
 
 // UpdateTopic edits the author's topic. A request that changes nothing does not mark it as edited.

@@ -47,8 +47,6 @@ func getTopic(ctx context.Context, q database.Querier, viewerID, topicID uuid.UU
 		WHERE id = $2 AND `+isTopicVisible, viewerID, topicID)
 }
 
-// listTopics hides its limit from the planner. With a plain LIMIT $3 the generic plan looks costlier
-// than a custom one, so PostgreSQL would plan every request again, which takes longer than running it.
 func listTopics(ctx context.Context, q database.Querier, viewerID, categoryID uuid.UUID, request pagination.Request) (pagination.Page[api.TopicSummary], error) {
 	return pagination.QueryNewestFirst[api.TopicSummary](ctx, q, request, `
 		WITH hidden AS (SELECT hidden_id FROM blocked_pairs WHERE viewer_id = $4)
@@ -62,7 +60,7 @@ func listTopics(ctx context.Context, q database.Querier, viewerID, categoryID uu
 		FROM (
 			SELECT *, CASE WHEN last_replier_id NOT IN (TABLE hidden) THEN last_replier_id END AS replier_id FROM topics
 			WHERE category_id = $5 AND NOT removed AND (last_reply_at, position) < ($1, $2) AND author_id NOT IN (TABLE hidden)
-			ORDER BY last_reply_at DESC, position DESC LIMIT (SELECT $3::integer)
+			ORDER BY last_reply_at DESC, position DESC LIMIT $3
 		) AS page
 		ORDER BY last_reply_at DESC, position DESC`, viewerID, categoryID)
 }

@@ -57,17 +57,12 @@ func addUpvote(ctx context.Context, tx *database.Tx, kind postKind, post *locked
 	if err := addToUpvoteCount(ctx, tx, kind, post, 1); err != nil {
 		return err
 	}
-	err = points.Award(ctx, tx, points.Entry{
+	points.Award(tx, points.Entry{
 		UserID: post.AuthorID, ActorID: voterID, Amount: points.UpvoteAmount,
 		Reason: points.ReasonUpvote, SourceType: kind.pointSource, SourceID: post.ID,
 	})
-	if err != nil {
-		return err
-	}
 	if post.Upvotes == trophyUpvoteCount {
-		if err := trophies.Award(ctx, tx, post.AuthorID, trophies.TenUpvotes); err != nil {
-			return err
-		}
+		trophies.Award(tx, post.AuthorID, trophies.TenUpvotes)
 	}
 	return leaderboard.AddCredits(ctx, tx, leaderboard.KindUpvote, *credit)
 }

@@ -96,13 +96,14 @@ func createRequest(ctx context.Context, tx *database.Tx, requesterID, recipientI
 	if err != nil {
 		return fmt.Errorf("insert a friend request to %s: %w", recipientID, err)
 	}
-	return notifications.Create(ctx, tx, notifications.Occurrence{
+	notifications.Create(tx, notifications.Occurrence{
 		Type:        api.NotificationTypeFriendRequest,
 		ActorID:     &requesterID,
 		SourceID:    friendshipID,
 		TargetID:    friendshipID,
 		TargetRoute: "/friend-requests",
 	}, recipientID)
+	return nil
 }
 
 func acceptRequest(ctx context.Context, tx *database.Tx, recipientID, requesterID uuid.UUID) error {
@@ -113,16 +114,13 @@ func acceptRequest(ctx context.Context, tx *database.Tx, recipientID, requesterI
 	if err := notifications.DeleteBySource(ctx, tx, notifications.Source{ActorID: requesterID, ID: friendshipID}); err != nil {
 		return err
 	}
-	err = notifications.Create(ctx, tx, notifications.Occurrence{
+	notifications.Create(tx, notifications.Occurrence{
 		Type:        api.NotificationTypeFriendAccepted,
 		ActorID:     &recipientID,
 		SourceID:    friendshipID,
 		TargetID:    friendshipID,
 		TargetRoute: "/users/" + recipientID.String(),
 	}, requesterID)
-	if err != nil {
-		return err
-	}
 	for _, userID := range []uuid.UUID{recipientID, requesterID} {
 		if err := awardFriendTrophies(ctx, tx, userID); err != nil {
 			return err
@@ -133,12 +131,11 @@ func acceptRequest(ctx context.Context, tx *database.Tx, recipientID, requesterI
 }
 
 func awardFriendTrophies(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
-	if err := trophies.Award(ctx, tx, userID, trophies.FirstFriend); err != nil {
-		return err
-	}
+	trophies.Award(tx, userID, trophies.FirstFriend)
 	friendCount, err := countFriends(ctx, tx, userID)
 	if err != nil || friendCount < tenFriendsTrophyCount {
 		return err
 	}
-	return trophies.Award(ctx, tx, userID, trophies.TenFriends)
+	trophies.Award(tx, userID, trophies.TenFriends)
+	return nil
 }

@@ -52,7 +52,8 @@ func openChallenge(ctx context.Context, tx *database.Tx, actorID uuid.UUID, requ
 	if err := insertGame(ctx, tx, challenge); err != nil {
 		return uuid.Nil, err
 	}
-	return challenge.ID, notifyPlayer(ctx, tx, challenge, challengedSeat, api.NotificationTypeGameChallenge)
+	notifyPlayer(tx, challenge, challengedSeat, api.NotificationTypeGameChallenge)
+	return challenge.ID, nil
 }
 
 // acceptCrossedChallenge starts g if it is a challenge to the actor, as when both ask for a rematch.
@@ -126,5 +127,6 @@ func startChallenge(ctx context.Context, tx *database.Tx, g *game) error {
 	if err := withdrawNotifications(ctx, tx, g); err != nil {
 		return err
 	}
-	return notifyPlayer(ctx, tx, g, challengerSeat, api.NotificationTypeGameStarted)
+	notifyPlayer(tx, g, challengerSeat, api.NotificationTypeGameStarted)
+	return nil
 }

@@ -20,8 +20,8 @@ func announceGame(tx *database.Tx, g *game) {
 }
 
 // notifyPlayer tells the player in seat about the other player's action.
-func notifyPlayer(ctx context.Context, tx *database.Tx, g *game, seat int, notificationType api.NotificationType) error {
-	return notifications.Create(ctx, tx, notifications.Occurrence{
+func notifyPlayer(tx *database.Tx, g *game, seat int, notificationType api.NotificationType) {
+	notifications.Create(tx, notifications.Occurrence{
 		Type:        notificationType,
 		ActorID:     &g.PlayerIDs[1-seat],
 		SourceID:    g.ID,
@@ -37,7 +37,7 @@ func withdrawNotifications(ctx context.Context, tx *database.Tx, g *game) error 
 
 func rewardWinner(ctx context.Context, tx *database.Tx, g *game) error {
 	winnerID := *g.WinnerID
-	err := points.Award(ctx, tx, points.Entry{
+	points.Award(tx, points.Entry{
 		UserID:     winnerID,
 		Amount:     points.GameWinAmount,
 		Reason:     points.ReasonGameWin,
@@ -45,9 +45,6 @@ func rewardWinner(ctx context.Context, tx *database.Tx, g *game) error {
 		SourceID:   g.ID,
 		ActorID:    winnerID,
 	})
-	if err != nil {
-		return err
-	}
 
 	// The award locked the winner's total, so the count includes every concurrent win.
 	winCount, err := database.QueryValue[int](ctx, tx,
@@ -57,9 +54,9 @@ func rewardWinner(ctx context.Context, tx *database.Tx, g *game) error {
 	}
 	switch winCount {
 	case 1:
-		return trophies.Award(ctx, tx, winnerID, trophies.FirstWin)
+		trophies.Award(tx, winnerID, trophies.FirstWin)
 	case twentyFiveWinsThreshold:
-		return trophies.Award(ctx, tx, winnerID, trophies.TwentyFiveWins)
+		trophies.Award(tx, winnerID, trophies.TwentyFiveWins)
 	}
 	return nil
 }

@@ -51,7 +51,8 @@ func pairWithWaitingUser(ctx context.Context, tx *database.Tx, actorID uuid.UUID
 	if err := endWait(ctx, tx, *waitingID, &g.ID); err != nil {
 		return nil, err
 	}
-	return &g.ID, notifyPlayer(ctx, tx, g, g.getSeat(*waitingID), api.NotificationTypeGameStarted)
+	notifyPlayer(tx, g, g.getSeat(*waitingID), api.NotificationTypeGameStarted)
+	return &g.ID, nil
 }
 
 // LeaveQueue ends the actor's wait, if any.

@@ -85,7 +85,7 @@ func createRedemption(ctx context.Context, tx *database.Tx, userID uuid.UUID, re
 	if err != nil {
 		return nil, fmt.Errorf("insert redemption %s: %w", request.ID, err)
 	}
-	return &redemption{GiftCode: *giftCode, UserID: userID, RedeemedAt: tx.Now}, grantReward(ctx, tx, userID, *giftCode)
+	return &redemption{GiftCode: *giftCode, UserID: userID, RedeemedAt: tx.Now}, grantReward(tx, userID, *giftCode)
 }
 
 func checkRedeemable(ctx context.Context, tx *database.Tx, userID uuid.UUID, giftCode GiftCode) error {
@@ -111,15 +111,16 @@ func checkRedeemable(ctx context.Context, tx *database.Tx, userID uuid.UUID, gif
 	}
 }
 
-func grantReward(ctx context.Context, tx *database.Tx, userID uuid.UUID, giftCode GiftCode) error {
+func grantReward(tx *database.Tx, userID uuid.UUID, giftCode GiftCode) error {
 	parsed, err := giftCode.parseReward()
 	if err != nil {
 		return err
 	}
 	if giftCode.RewardType == api.GiftRewardTypeTrophy {
-		return trophies.Award(ctx, tx, userID, parsed.trophy)
+		trophies.Award(tx, userID, parsed.trophy)
+		return nil
 	}
-	return points.Award(ctx, tx, points.Entry{
+	points.Award(tx, points.Entry{
 		UserID:     userID,
 		Amount:     parsed.points,
 		Reason:     points.ReasonGiftCode,
@@ -127,6 +128,7 @@ func grantReward(ctx context.Context, tx *database.Tx, userID uuid.UUID, giftCod
 		SourceID:   giftCode.ID,
 		ActorID:    userID,
 	})
+	return nil
 }
 
 func (r redemption) describeReward() (api.GiftReward, error) {

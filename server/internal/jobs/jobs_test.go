@@ -36,12 +36,10 @@ func TestHangingPushGatewayDelaysNoDeadline(t *testing.T) {
 	user := server.CreateUser()
 	user.JoinGameQueue()
 	server.Push.IsHanging.Store(true)
-	server.RunTransaction(func(ctx context.Context, tx *database.Tx) error {
+	server.RunTransaction(func(_ context.Context, tx *database.Tx) error {
 		for range 40 {
 			occurrence := notifications.Occurrence{Type: api.NotificationTypeTrophy, SourceID: uuid.New(), TargetID: uuid.New()}
-			if err := notifications.Create(ctx, tx, occurrence, user.ID); err != nil {
-				return err
-			}
+			notifications.Create(tx, occurrence, user.ID)
 		}
 		return nil
 	})

@@ -61,8 +61,10 @@ func findConversationID(ctx context.Context, q database.Querier, userID, peerID 
 }
 
 func countUnreadMessages(ctx context.Context, q database.Querier, userID uuid.UUID) (int, error) {
-	return database.QueryValue[int](ctx, q,
-		`SELECT coalesce(sum(unread_count), 0) FROM visible_conversation_members WHERE user_id = $1 AND unread_count > 0`, userID)
+	return database.QueryValue[int](ctx, q, `
+		SELECT least(coalesce(sum(unread_count), 0), $2) FROM (
+			SELECT unread_count FROM visible_conversation_members WHERE user_id = $1 AND unread_count > 0 LIMIT $2
+		) AS unread`, userID, pagination.MaxBadgeCount)
 }
 
 func lockConversation(ctx context.Context, tx *database.Tx, id uuid.UUID) (lockedConversation, error) {

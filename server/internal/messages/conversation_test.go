@@ -74,6 +74,17 @@ func TestUnreadCountHoldsPeerMessagesAfterReadPosition(t *testing.T) {
 	assert.Equal(t, 1, listConversations(user)[0].UnreadCount)
 }
 
+func TestUnreadCountStopsAtOneHundred(t *testing.T) {
+	server, sender, recipient := startWithPair(t)
+	other := server.CreateUser()
+	for range 51 {
+		sendText(sender, recipient, "Goal")
+		sendText(other, recipient, "Goal")
+	}
+
+	assert.Equal(t, 100, getUnreadCount(recipient))
+}
+
 func TestReadPositionNeverMovesBack(t *testing.T) {
 	_, sender, recipient := startWithPair(t)
 	sendText(sender, recipient, "1")

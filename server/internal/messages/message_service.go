@@ -61,7 +61,7 @@ func createMessage(ctx context.Context, tx *database.Tx, senderID, recipientID u
 	}
 
 	appendMemberEvents(tx, conversation, eventMessageChanged, request.ID)
-	return notifications.Create(ctx, tx, notifications.Occurrence{
+	notifications.Create(tx, notifications.Occurrence{
 		Type:        api.NotificationTypeMessage,
 		ActorID:     &senderID,
 		SourceID:    request.ID,
@@ -69,6 +69,7 @@ func createMessage(ctx context.Context, tx *database.Tx, senderID, recipientID u
 		TargetRoute: "/messages/" + senderID.String(),
 		Preview:     getPreview(request.Text),
 	}, recipientID)
+	return nil
 }
 
 // EditMessage replaces the text of the sender's own message, without a new notification.

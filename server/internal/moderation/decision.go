@@ -124,7 +124,7 @@ func removeTarget(ctx context.Context, tx *database.Tx, report storedReport, dec
 	if err := kind.remove(ctx, tx, report.TargetID); err != nil {
 		return err
 	}
-	return notifications.Create(ctx, tx, notifications.Occurrence{
+	notifications.Create(tx, notifications.Occurrence{
 		Type:        api.NotificationTypeContentRemoved,
 		SourceID:    decided.id,
 		TargetID:    decided.id,
@@ -132,4 +132,5 @@ func removeTarget(ctx context.Context, tx *database.Tx, report storedReport, dec
 		Subject:     kind.noun,
 		Preview:     removalExplanations[*decided.reason],
 	}, report.AuthorID)
+	return nil
 }

@@ -23,7 +23,7 @@ type targetKind struct {
 	noun string
 	// contentQuery selects the columns of content for id $1, unless the content is deleted.
 	contentQuery string
-	// earlierQuery, if set, selects author_id and text of what precedes id $1, latest first.
+	// earlierQuery, if set, selects what precedes id $1, latest first, for the author $2.
 	earlierQuery string
 	// imageType is empty for content without images.
 	imageType media.ContentType
@@ -58,10 +58,10 @@ var targetKinds = map[api.ReportTargetType]targetKind{
 		contentQuery: `
 			SELECT replies.author_id, replies.body AS text, title AS location, topics.author_id AS parent_author_id
 			FROM replies JOIN topics ON topics.id = topic_id WHERE replies.id = $1 AND NOT replies.removed`,
-		earlierQuery: `
-			SELECT earlier.author_id, earlier.body AS text FROM replies JOIN replies AS earlier USING (topic_id)
-			WHERE replies.id = $1 AND earlier.sequence < replies.sequence AND NOT earlier.removed
-			ORDER BY earlier.sequence DESC`,
+		earlierQuery: buildEarlierQuery("replies", `
+			SELECT author_id, body AS text FROM replies
+			WHERE topic_id = reported.topic_id AND sequence < reported.sequence AND NOT removed
+			ORDER BY sequence DESC`),
 		remove: forum.RemoveReply,
 	},
 	api.ReportTargetTypeFeedItem: {
@@ -75,10 +75,10 @@ var targetKinds = map[api.ReportTargetType]targetKind{
 		contentQuery: `
 			SELECT comments.author_id, text, caption AS location, feed_items.author_id AS parent_author_id
 			FROM comments JOIN feed_items ON feed_items.id = feed_item_id WHERE comments.id = $1 AND NOT comments.removed`,
-		earlierQuery: `
-			SELECT earlier.author_id, earlier.text FROM comments JOIN comments AS earlier USING (feed_item_id)
-			WHERE comments.id = $1 AND earlier.position < comments.position AND NOT earlier.removed
-			ORDER BY earlier.position DESC`,
+		earlierQuery: buildEarlierQuery("comments", `
+			SELECT author_id, text FROM comments
+			WHERE feed_item_id = reported.feed_item_id AND (created_at, position) < (reported.created_at, reported.position) AND NOT removed
+			ORDER BY created_at DESC, position DESC`),
 		remove: feed.RemoveComment,
 	},
 	api.ReportTargetTypeMessage: {
@@ -86,10 +86,10 @@ var targetKinds = map[api.ReportTargetType]targetKind{
 		contentQuery: `
 			SELECT sender_id AS author_id, text, member_ids AS audience_ids
 			FROM messages JOIN conversations ON conversations.id = conversation_id WHERE messages.id = $1 AND deleted_at IS NULL`,
-		earlierQuery: `
-			SELECT earlier.sender_id AS author_id, earlier.text FROM messages JOIN messages AS earlier USING (conversation_id)
-			WHERE messages.id = $1 AND earlier.sequence_number < messages.sequence_number AND earlier.text <> ''
-			ORDER BY earlier.sequence_number DESC`,
+		earlierQuery: buildEarlierQuery("messages", `
+			SELECT sender_id AS author_id, text FROM messages
+			WHERE conversation_id = reported.conversation_id AND sequence_number < reported.sequence_number AND text <> ''
+			ORDER BY sequence_number DESC`),
 		imageType: media.ContentMessage,
 		remove:    messages.RemoveMessage,
 	},
@@ -122,12 +122,18 @@ var targetKinds = map[api.ReportTargetType]targetKind{
 				array(SELECT user_id FROM room_participants WHERE room_id = rooms.id) AS audience_ids
 			FROM room_chat_messages JOIN rooms ON rooms.id = room_id
 			WHERE room_chat_messages.id = $1 AND NOT room_chat_messages.removed`,
-		earlierQuery: `
-			SELECT earlier.author_id, earlier.text FROM room_chat_messages AS reported JOIN room_chat_messages AS earlier USING (room_id)
-			WHERE reported.id = $1 AND earlier.sequence < reported.sequence AND NOT earlier.removed
-			ORDER BY earlier.sequence DESC`,
+		earlierQuery: buildEarlierQuery("room_chat_messages", `
+			SELECT author_id, text FROM room_chat_messages
+			WHERE room_id = reported.room_id AND version < reported.sequence AND NOT removed
+			ORDER BY version DESC`),
 		remove: rooms.RemoveChatMessage,
 	},
+}
+
+// buildEarlierQuery completes a query for the author_id and text of what precedes the row "reported".
+func buildEarlierQuery(table, query string) string {
+	return `SELECT earlier.author_id = $2 AS is_by_author, earlier.text
+		FROM ` + table + ` AS reported, LATERAL (` + query + ` LIMIT 3) AS earlier WHERE reported.id = $1`
 }
 
 // findContent returns nil if the content does not exist or was deleted.
@@ -141,8 +147,7 @@ func (k targetKind) listEarlierLines(ctx context.Context, q database.Querier, id
 	if k.earlierQuery == "" {
 		return []api.ReportContextLine{}, nil
 	}
-	lines, err := database.QueryRows[api.ReportContextLine](ctx, q,
-		`SELECT author_id = $2 AS is_by_author, text FROM (`+k.earlierQuery+` LIMIT 3) AS earlier`, id, authorID)
+	lines, err := database.QueryRows[api.ReportContextLine](ctx, q, k.earlierQuery, id, authorID)
 	slices.Reverse(lines)
 	return lines, err
 }

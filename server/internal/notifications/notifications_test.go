@@ -49,6 +49,15 @@ func TestOccurrenceAfterReadingStartsNewNotification(t *testing.T) {
 	assert.Equal(t, 1, f.getUnreadCount())
 }
 
+func TestUnreadCountStopsAtOneHundred(t *testing.T) {
+	f := startFixture(t)
+	for range 101 {
+		f.notify(uuid.New(), "Goal")
+	}
+
+	assert.Equal(t, 100, f.getUnreadCount())
+}
+
 func TestMarkAllReadClearsCount(t *testing.T) {
 	f := startFixture(t)
 	f.notify(uuid.New(), "first")
@@ -186,8 +195,8 @@ func startFixture(t *testing.T) fixture {
 
 func (f fixture) notify(topicID uuid.UUID, preview string) notifications.Source {
 	source := notifications.Source{ActorID: f.actor.ID, ID: uuid.New()}
-	f.RunTransaction(func(ctx context.Context, tx *database.Tx) error {
-		return notifications.Create(ctx, tx, notifications.Occurrence{
+	f.RunTransaction(func(_ context.Context, tx *database.Tx) error {
+		notifications.Create(tx, notifications.Occurrence{
 			Type:        api.NotificationTypeTopicReply,
 			ActorID:     &source.ActorID,
 			SourceID:    source.ID,
@@ -196,6 +205,7 @@ func (f fixture) notify(topicID uuid.UUID, preview string) notifications.Source 
 			Subject:     "Derby day",
 			Preview:     preview,
 		}, f.recipient.ID)
+		return nil
 	})
 	return source
 }

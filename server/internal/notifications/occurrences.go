@@ -2,10 +2,10 @@ package notifications
 
 import (
 	"context"
-	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"floodlight/internal/api"
 	"floodlight/internal/database"
@@ -38,14 +38,9 @@ type Source struct {
 	ID      uuid.UUID
 }
 
-type changedNotification struct {
-	ID     uuid.UUID
-	UserID uuid.UUID
-}
-
 // Create notifies the recipients, except the actor, deleted users and those with a block.
-func Create(ctx context.Context, tx *database.Tx, occurrence Occurrence, recipientIDs ...uuid.UUID) error {
-	received, err := database.QueryRows[changedNotification](ctx, tx, `
+func Create(tx *database.Tx, occurrence Occurrence, recipientIDs ...uuid.UUID) {
+	queueChange(tx, string(api.NotificationReceivedEventTypeNotificationReceived), `
 		WITH grouped AS (
 			INSERT INTO notifications (user_id, target_id, push_due_at, updated_at)
 			SELECT id, $2, $3, $3 FROM users
@@ -63,13 +58,6 @@ func Create(ctx context.Context, tx *database.Tx, occurrence Occurrence, recipie
 		SELECT id, user_id FROM grouped`,
 		recipientIDs, occurrence.TargetID, tx.Now, occurrence.ActorID, occurrence.Type,
 		occurrence.SourceID, occurrence.TargetRoute, occurrence.Subject, shortenPreview(occurrence.Preview))
-	if err != nil {
-		return fmt.Errorf("create a %s notification: %w", occurrence.Type, err)
-	}
-	for _, notification := range received {
-		tx.AppendEvent(notification.UserID, string(api.NotificationReceivedEventTypeNotificationReceived), notification.ID)
-	}
-	return nil
 }
 
 // UpdatePreview replaces the preview after an edit, without a new alert.
@@ -135,16 +123,22 @@ func deleteOccurrences(ctx context.Context, tx *database.Tx, condition string, a
 		SELECT DISTINCT id, user_id FROM deleted`, arguments...)
 }
 
-// changeNotifications runs a statement that returns the notifications it changed, and tells their users.
 func changeNotifications(ctx context.Context, tx *database.Tx, statement string, arguments ...any) error {
-	changed, err := database.QueryRows[changedNotification](ctx, tx, statement, arguments...)
-	if err != nil {
-		return fmt.Errorf("change notifications: %w", err)
-	}
-	for _, notification := range changed {
-		tx.AppendEvent(notification.UserID, string(api.NotificationChangedEventTypeNotificationChanged), notification.ID)
-	}
-	return nil
+	queueChange(tx, string(api.NotificationChangedEventTypeNotificationChanged), statement, arguments...)
+	return tx.SendQueued(ctx)
+}
+
+// queueChange queues a statement that returns the id and user_id of the notifications that it
+// changed, and sends each of those users an event.
+func queueChange(tx *database.Tx, eventType, statement string, arguments ...any) {
+	tx.Queue(statement, arguments...).Query(func(rows pgx.Rows) error {
+		var notificationID, userID uuid.UUID
+		_, err := pgx.ForEachRow(rows, []any{&notificationID, &userID}, func() error {
+			tx.AppendEvent(userID, eventType, notificationID)
+			return nil
+		})
+		return err
+	})
 }
 
 func shortenPreview(text string) string {

@@ -55,7 +55,10 @@ func listNotifications(ctx context.Context, q database.Querier, userID uuid.UUID
 }
 
 func countUnread(ctx context.Context, q database.Querier, userID uuid.UUID) (int, error) {
-	return database.QueryValue[int](ctx, q, `SELECT count(*) FROM `+notificationTables+` WHERE user_id = $1 AND NOT read`, userID)
+	return database.QueryValue[int](ctx, q, `
+		SELECT count(*) FROM (
+			SELECT FROM notifications WHERE user_id = $1 AND NOT read AND (SELECT true FROM `+visibleOccurrences+` LIMIT 1) LIMIT $2
+		) AS unread`, userID, pagination.MaxBadgeCount)
 }
 
 func getMutedCategories(ctx context.Context, q database.Querier, userID uuid.UUID) ([]api.NotificationCategory, error) {

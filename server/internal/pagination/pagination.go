@@ -16,6 +16,9 @@ import (
 
 const defaultLimit = 20
 
+// MaxBadgeCount bounds the count behind a badge, which shows "99+".
+const MaxBadgeCount = 100
+
 var (
 	earliestTime = time.Unix(0, 0)
 	latestTime   = time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)

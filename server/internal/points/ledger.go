@@ -63,15 +63,12 @@ func OpenAccount(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
 }
 
 // Award appends entry to the ledger and updates the recipient's total and rank.
-func Award(ctx context.Context, tx *database.Tx, entry Entry) error {
-	_, err := tx.Exec(ctx, `
+func Award(tx *database.Tx, entry Entry) {
+	tx.Queue(`
 		INSERT INTO point_entries (user_id, amount, reason, source_type, source_id, actor_id, created_at)
 		VALUES ($1, $2, $3, $4, $5, $6, $7)`,
 		entry.UserID, entry.Amount, entry.Reason, entry.SourceType, entry.SourceID, entry.ActorID, tx.Now)
-	if err != nil {
-		return fmt.Errorf("append a %s entry: %w", entry.Reason, err)
-	}
-	return addToTotal(ctx, tx, entry.UserID, entry.Amount)
+	addToTotal(tx, entry.UserID, entry.Amount)
 }
 
 // ReverseSources takes back everything that the sources earned, upvotes included. A repeat takes
@@ -108,24 +105,14 @@ func reverseEntries(ctx context.Context, tx *database.Tx, condition string, argu
 		return fmt.Errorf("append reversals: %w", err)
 	}
 	for _, change := range changes {
-		if err := addToTotal(ctx, tx, change.UserID, change.Amount); err != nil {
-			return err
-		}
+		addToTotal(tx, change.UserID, change.Amount)
 	}
 	return nil
 }
 
-func addToTotal(ctx context.Context, tx *database.Tx, userID uuid.UUID, amount int) error {
-	var total, storedTier int
-	err := tx.QueryRow(ctx, `UPDATE user_points SET points = points + $2 WHERE user_id = $1 RETURNING points, rank_tier`,
-		userID, amount).Scan(&total, &storedTier)
-	if err != nil {
-		return fmt.Errorf("update the total of user %s: %w", userID, err)
-	}
+// addToTotal sets the rank tier to the number of tier thresholds that the new total has reached.
+func addToTotal(tx *database.Tx, userID uuid.UUID, amount int) {
+	tx.Queue(`UPDATE user_points SET points = points + $2, rank_tier = width_bucket(points + $2, $3::integer[]) WHERE user_id = $1`,
+		userID, amount, listTierThresholds())
 	tx.AppendEvent(userID, string(api.AccountChangedEventTypeAccountChanged), userID)
-
-	if tier := GetRankTier(total); tier != storedTier {
-		_, err = tx.Exec(ctx, `UPDATE user_points SET rank_tier = $2 WHERE user_id = $1`, userID, tier)
-	}
-	return err
 }

@@ -15,10 +15,16 @@ import (
 	"floodlight/internal/testserver"
 )
 
-func TestGetRankTierAtThresholds(t *testing.T) {
+func TestRankTierAtThresholds(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
 	expectedTiers := map[int]int{0: 1, 49: 1, 50: 2, 199: 2, 200: 3, 11_249: 15, 11_250: 16, 1_000_000: 16}
 	for total, expected := range expectedTiers {
-		assert.Equal(t, expected, points.GetRankTier(total), "%d points", total)
+		user := server.CreateUser()
+
+		awardTopicPoints(server, user, total)
+
+		assert.Equal(t, expected, user.GetAccount().RankTier, "%d points", total)
 	}
 }
 
@@ -112,7 +118,10 @@ func TestHistoryPagesOwnEntriesNewestFirst(t *testing.T) {
 }
 
 func award(server *testserver.Server, entry points.Entry) {
-	server.RunTransaction(func(ctx context.Context, tx *database.Tx) error { return points.Award(ctx, tx, entry) })
+	server.RunTransaction(func(_ context.Context, tx *database.Tx) error {
+		points.Award(tx, entry)
+		return nil
+	})
 }
 
 // awardTopicPoints returns the id of the new source.

@@ -10,13 +10,12 @@ func GetTierThreshold(tier int) int {
 	return 50 * (tier - 1) * (tier - 1)
 }
 
-// GetRankTier returns the tier of a point total.
-func GetRankTier(total int) int {
-	tier := 1
-	for tier < MaxRankTier && total >= GetTierThreshold(tier+1) {
-		tier++
+func listTierThresholds() []int {
+	thresholds := make([]int, MaxRankTier)
+	for index := range thresholds {
+		thresholds[index] = GetTierThreshold(index + 1)
 	}
-	return tier
+	return thresholds
 }
 
 // GetRankRules returns every tier and the fixed awards.

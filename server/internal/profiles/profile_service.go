@@ -27,8 +27,7 @@ func NewService(db *database.DB) *Service {
 
 // GetProfile returns userID's profile as viewerID sees it.
 func (s *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UUID) (api.Profile, error) {
-	user, err := users.GetVisibleUser(ctx, s.db, viewerID, userID)
-	if err != nil {
+	if _, err := users.GetVisibleUser(ctx, s.db, viewerID, userID); err != nil {
 		return api.Profile{}, err
 	}
 	profile, err := loadProfileDetails(ctx, s.db, viewerID, userID)
@@ -40,8 +39,6 @@ func (s *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UUID) (a
 		return api.Profile{}, err
 	}
 
-	profile.User = user
-	profile.User.RankTier = points.GetRankTier(profile.Points)
 	profile.WeeklyRank = standing.Rank
 	profile.TierMinPoints = points.GetTierThreshold(profile.User.RankTier)
 	if profile.User.RankTier < points.MaxRankTier {

@@ -7,16 +7,15 @@ import (
 
 	"floodlight/internal/api"
 	"floodlight/internal/database"
+	"floodlight/internal/pagination"
 )
 
-// maxNewVisitorCount bounds the count behind the badge, which shows "99+".
-const maxNewVisitorCount = 100
-
-// loadProfileDetails returns a profile without its user and ranks.
+// loadProfileDetails returns a profile without its weekly rank and tier bounds.
 func loadProfileDetails(ctx context.Context, q database.Querier, viewerID, userID uuid.UUID) (api.Profile, error) {
 	return database.QueryRow[api.Profile](ctx, q, `
 		WITH hidden AS (SELECT hidden_id FROM blocked_pairs WHERE viewer_id = $1)
 		SELECT mood, about, role, created_at,
+			(SELECT summary FROM user_summaries WHERE id = $2) AS user,
 			(SELECT points FROM user_points WHERE user_id = $2) AS points,
 			(SELECT count(*) FROM trophies WHERE awarded_to = $2) AS trophy_count,
 			(SELECT count(*) FROM friend_pairs WHERE user_id = $2 AND friend_id NOT IN (TABLE hidden)) AS friend_count,
@@ -34,5 +33,5 @@ func loadProfileDetails(ctx context.Context, q database.Querier, viewerID, userI
 				) AS new_visits
 			) AS new_visitor_count
 		FROM users WHERE id = $2`,
-		viewerID, userID, maxNewVisitorCount)
+		viewerID, userID, pagination.MaxBadgeCount)
 }

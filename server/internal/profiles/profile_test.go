@@ -93,10 +93,11 @@ func TestProfileHasBoundsOfCurrentTier(t *testing.T) {
 		{Points: 12_000, TierMinPoints: 11_250},
 	} {
 		user := server.CreateUser()
-		server.RunTransaction(func(ctx context.Context, tx *database.Tx) error {
-			return points.Award(ctx, tx, points.Entry{
+		server.RunTransaction(func(_ context.Context, tx *database.Tx) error {
+			points.Award(tx, points.Entry{
 				UserID: user.ID, Amount: expected.Points, Reason: points.ReasonGiftCode, SourceType: points.SourceGiftCode,
 			})
+			return nil
 		})
 
 		actual := getProfile(user, user)

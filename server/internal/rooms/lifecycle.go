@@ -160,7 +160,8 @@ func (r *lockedRoom) start(ctx context.Context) error {
 	if err := r.sendReminders(ctx, api.NotificationTypeRoomStarted); err != nil {
 		return err
 	}
-	return trophies.Award(ctx, r.tx, r.HostID, trophies.FirstHostedRoom)
+	trophies.Award(r.tx, r.HostID, trophies.FirstHostedRoom)
+	return nil
 }
 
 func (r *lockedRoom) end(ctx context.Context) error {
@@ -183,7 +184,7 @@ func (r *lockedRoom) sendReminders(ctx context.Context, notificationType api.Not
 	if err != nil || len(recipientIDs) == 0 {
 		return err
 	}
-	return notifications.Create(ctx, r.tx, notifications.Occurrence{
+	notifications.Create(r.tx, notifications.Occurrence{
 		Type:        notificationType,
 		ActorID:     &r.HostID,
 		SourceID:    r.ID,
@@ -191,4 +192,5 @@ func (r *lockedRoom) sendReminders(ctx context.Context, notificationType api.Not
 		TargetRoute: "/rooms/" + r.ID.String(),
 		Subject:     r.Title,
 	}, recipientIDs...)
+	return nil
 }

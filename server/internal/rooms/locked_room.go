@@ -124,9 +124,7 @@ func (r *lockedRoom) assignSpeakerSlot(ctx context.Context, listener *participan
 
 // saveParticipants writes the changed participants as one version.
 func (r *lockedRoom) saveParticipants(ctx context.Context, changed ...*participant) error {
-	if err := upsertParticipants(ctx, r.tx, r.ID, r.getNextVersion(), changed...); err != nil {
-		return err
-	}
+	upsertParticipants(r.tx, r.ID, r.getNextVersion(), changed...)
 	return r.saveNextVersion(ctx)
 }
 

@@ -51,10 +51,9 @@ func findCurrentRoomID(ctx context.Context, q database.Querier, userID uuid.UUID
 	return database.FindValue[uuid.UUID](ctx, q, `SELECT room_id FROM room_participants WHERE user_id = $1 AND is_present`, userID)
 }
 
-func upsertParticipants(ctx context.Context, tx *database.Tx, roomID uuid.UUID, version int64, changed ...*participant) error {
-	var batch pgx.Batch
+func upsertParticipants(tx *database.Tx, roomID uuid.UUID, version int64, changed ...*participant) {
 	for _, p := range changed {
-		batch.Queue(`
+		tx.Queue(`
 			INSERT INTO room_participants (room_id, user_id, session_id, role, invited_role, speaker_slot, speaking_until,
 				has_spoken, muted_by_host, is_microphone_on, hand_order, hand_subject, leave_reason, arrival_order,
 				version, presence_expires_at)
@@ -65,10 +64,6 @@ func upsertParticipants(ctx context.Context, tx *database.Tx, roomID uuid.UUID, 
 			roomID, p.UserID, p.SessionID, p.Role, p.InvitedRole, p.SpeakerSlot, p.SpeakingUntil, p.HasSpoken,
 			p.MutedByHost, p.IsMicrophoneOn, p.HandOrder, p.HandSubject, p.LeaveReason, p.ArrivalOrder, version)
 	}
-	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
-		return fmt.Errorf("save %d participants of room %s: %w", len(changed), roomID, err)
-	}
-	return nil
 }
 
 // startPresence gives a user who has just joined presenceTimeout to subscribe.

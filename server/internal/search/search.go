@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"floodlight/internal/api"
 	"floodlight/internal/database"
@@ -20,29 +19,44 @@ const (
 	excerptLead      = 40
 )
 
-// replanningQuerier plans each statement for its arguments. The time index suits a common word and
-// the word index a rare one, so no cached plan suits both.
-type replanningQuerier struct {
-	database.Querier
-}
-
-func (q replanningQuerier) Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error) {
-	return q.Querier.Query(ctx, sql, append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)...)
-}
+// The two sources of matches. PostgreSQL estimates the frequency of a prefix too poorly to choose
+// between them, and the wrong choice reads a million rows.
+const (
+	isMatch = `words @@ (SELECT to_search_query($5))`
+	// recentMatches suits a common word: it reads the newest posts, up to a bound.
+	recentMatches = `
+		SELECT * FROM (
+			SELECT * FROM search_documents WHERE is_topic = $6 AND (created_at, position) < ($1, $2)
+			ORDER BY created_at DESC, position DESC LIMIT 2000
+		) AS recent WHERE ` + isMatch
+	// allMatches suits a rare word: it reads every match from the word index. OFFSET 0 keeps the
+	// planner from choosing the time index.
+	allMatches = `
+		SELECT * FROM (SELECT * FROM search_documents WHERE ` + isMatch + ` OFFSET 0) AS indexed
+		WHERE is_topic = $6 AND (created_at, position) < ($1, $2)
+		ORDER BY created_at DESC, position DESC OFFSET 0`
+)
 
 func searchPosts(ctx context.Context, q database.Querier, viewerID uuid.UUID, parameters api.SearchPostsParams) (api.PostSearchPage, error) {
+	page, err := queryMatches(ctx, q, recentMatches, viewerID, parameters)
+	if err != nil || page.NextCursor != nil {
+		return page, err
+	}
+	return queryMatches(ctx, q, allMatches, viewerID, parameters)
+}
+
+func queryMatches(ctx context.Context, q database.Querier, source string, viewerID uuid.UUID, parameters api.SearchPostsParams) (api.PostSearchPage, error) {
 	request := pagination.Request{Cursor: parameters.Cursor, Limit: parameters.Limit}
 	firstWord, _, _ := strings.Cut(parameters.Query, " ")
-	page, err := pagination.QueryNewestFirst[api.PostSearchResult](ctx, replanningQuerier{q}, request, `
+	page, err := pagination.QueryNewestFirst[api.PostSearchResult](ctx, q, request, `
 		WITH hidden AS (SELECT hidden_id FROM blocked_pairs WHERE viewer_id = $4)
 		SELECT matches.topic_id, topics.title AS topic_title, matches.sequence, topics.reply_count, matches.created_at,
 			(SELECT summary FROM user_summaries WHERE id = matches.author_id) AS author,
 			CASE WHEN excerpt.start > 1 THEN '…' || regexp_replace(excerpt.text, '^\S{0,20}\s+', '') ELSE excerpt.text END AS excerpt,
 			matches.created_at, matches.position
 		FROM (
-			SELECT topic_id, sequence, author_id, created_at, position FROM search_documents
-			WHERE words @@ to_search_query($5) AND is_topic = $6 AND (created_at, position) < ($1, $2)
-				AND author_id NOT IN (SELECT hidden_id FROM hidden)
+			SELECT topic_id, sequence, author_id, created_at, position FROM (`+source+`) AS source
+			WHERE author_id NOT IN (SELECT hidden_id FROM hidden)
 				AND (SELECT author_id FROM topics WHERE id = topic_id) NOT IN (SELECT hidden_id FROM hidden)
 			ORDER BY created_at DESC, position DESC LIMIT $3
 		) AS matches

@@ -74,6 +74,24 @@ func TestReplyResultHoldsItsPositionAndTheTextAroundTheMatch(t *testing.T) {
 	assert.Equal(t, "…sideways sideways sideways then a screamer from distance", actual[0].Excerpt)
 }
 
+func TestSearchFindsMatchBehindThousandsOfNewerPosts(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	user := server.CreateUser()
+	topic := createTopic(user, "Match thread", "")
+	createReply(user, topic, "An early offside")
+	_, err := server.DB.Exec(t.Context(), `
+		INSERT INTO replies (id, topic_id, sequence, author_id, body, created_at)
+		SELECT gen_random_uuid(), $1, sequence, $2, 'Goal', $3 FROM generate_series(2, 2100) AS sequence`,
+		topic.ID, user.ID, server.DB.Now())
+	require.NoError(t, err)
+
+	actual := searchPosts(user, api.PostTypeReply, "offside").Items
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, "An early offside", actual[0].Excerpt)
+}
+
 func TestSearchFollowsEditsAndDeletions(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

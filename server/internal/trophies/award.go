@@ -2,10 +2,8 @@
 package trophies
 
 import (
-	"context"
-	"fmt"
-
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgconn"
 
 	"floodlight/internal/api"
 	"floodlight/internal/database"
@@ -13,22 +11,25 @@ import (
 )
 
 // Award gives trophy to a user and notifies them. It does nothing if they already have it.
-func Award(ctx context.Context, tx *database.Tx, userID uuid.UUID, trophy Trophy) error {
+func Award(tx *database.Tx, userID uuid.UUID, trophy Trophy) {
 	id := uuid.New()
-	result, err := tx.Exec(ctx, `
+	tx.Queue(`
 		INSERT INTO trophies (id, code, name, awarded_to, awarded_at) VALUES ($1, $2, $3, $4, $5)
 		ON CONFLICT (awarded_to, code) DO NOTHING`,
-		id, trophy.Code, trophy.Name, userID, tx.Now)
-	if err != nil {
-		return fmt.Errorf("award trophy %s: %w", trophy.Code, err)
-	}
-	if result.RowsAffected() == 0 {
+		id, trophy.Code, trophy.Name, userID, tx.Now,
+	).Exec(func(result pgconn.CommandTag) error {
+		if result.RowsAffected() > 0 {
+			notifyOfTrophy(tx, userID, id, trophy)
+		}
 		return nil
-	}
-	return notifications.Create(ctx, tx, notifications.Occurrence{
+	})
+}
+
+func notifyOfTrophy(tx *database.Tx, userID, trophyID uuid.UUID, trophy Trophy) {
+	notifications.Create(tx, notifications.Occurrence{
 		Type:        api.NotificationTypeTrophy,
-		SourceID:    id,
-		TargetID:    id,
+		SourceID:    trophyID,
+		TargetID:    trophyID,
 		TargetRoute: "/trophies",
 		Subject:     trophy.Name,
 		Preview:     trophy.Description,

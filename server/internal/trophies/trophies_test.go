@@ -82,7 +82,10 @@ func TestBlockHidesTrophiesInBothDirections(t *testing.T) {
 }
 
 func awardTrophy(server *testserver.Server, user *testserver.Client, trophy trophies.Trophy) {
-	server.RunTransaction(func(ctx context.Context, tx *database.Tx) error { return trophies.Award(ctx, tx, user.ID, trophy) })
+	server.RunTransaction(func(_ context.Context, tx *database.Tx) error {
+		trophies.Award(tx, user.ID, trophy)
+		return nil
+	})
 }
 
 func getTrophiesPath(owner *testserver.Client) string {

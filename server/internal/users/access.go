@@ -2,9 +2,9 @@ package users
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"floodlight/internal/api"
 	"floodlight/internal/apierror"
@@ -49,22 +49,19 @@ func RunWithVisibleUser(ctx context.Context, db *database.DB, actorID, otherID u
 // LockUsers locks the rows of the actor and the others in id order, and checks that the actor is
 // still active. It must be the transaction's first lock.
 func LockUsers(ctx context.Context, tx *database.Tx, actorID uuid.UUID, otherIDs ...uuid.UUID) error {
-	type lockedUser struct {
-		ID     uuid.UUID
-		Status api.UserStatus
-	}
-	locked, err := database.QueryRows[lockedUser](ctx, tx,
-		`SELECT id, status FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE`,
-		append([]uuid.UUID{actorID}, otherIDs...))
-	if err != nil {
-		return fmt.Errorf("lock users: %w", err)
-	}
-	for _, user := range locked {
-		if user.ID == actorID && user.Status == api.UserStatusActive {
-			return nil
+	// Queued, so that it shares the round trip of BEGIN.
+	tx.Queue(`
+		WITH locked AS MATERIALIZED (SELECT id, status FROM users WHERE id = ANY($2) ORDER BY id FOR NO KEY UPDATE)
+		SELECT count(*) > 0 FROM locked WHERE id = $1 AND status = 'active'`,
+		actorID, append([]uuid.UUID{actorID}, otherIDs...),
+	).QueryRow(func(row pgx.Row) error {
+		var isActive bool
+		if err := row.Scan(&isActive); err != nil || isActive {
+			return err
 		}
-	}
-	return apierror.Unauthenticated()
+		return apierror.Unauthenticated()
+	})
+	return tx.SendQueued(ctx)
 }
 
 // RunSteps applies steps of other packages to one user, in order, and stops at the first error.

@@ -67,6 +67,21 @@ func TestSearchListsExactUsernameFirst(t *testing.T) {
 	assert.Equal(t, []string{"leo", "leon"}, searchUsernames(server.CreateUser(), "@leo"))
 }
 
+func TestSearchFindsExactUsernameAmongHundredsOfMatches(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	_, err := server.DB.Exec(t.Context(), `
+		WITH created AS (
+			INSERT INTO users (id, username, created_at)
+			SELECT gen_random_uuid(), 'leo' || index, now() FROM generate_series(1, 300) AS index RETURNING id
+		)
+		INSERT INTO user_points (user_id) SELECT id FROM created`)
+	require.NoError(t, err)
+	server.CreateUserWith(logins.Profile{Username: "leo"})
+
+	assert.Equal(t, "leo", searchUsernames(server.CreateUser(), "leo")[0])
+}
+
 func TestSearchTreatsWildcardsAsText(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
