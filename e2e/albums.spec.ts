@@ -1,4 +1,6 @@
-import { expect, openTab, test } from './support/fixtures';
+import { randomUUID } from 'node:crypto';
+import { expect, openLink, openTab, test } from './support/fixtures';
+import { restartOffline } from './support/restartOffline';
 import { pickPhotos } from './support/social';
 
 test('an album is created, filled, trimmed and deleted', async ({ member: { page } }) => {
@@ -21,4 +23,21 @@ test('an album is created, filled, trimmed and deleted', async ({ member: { page
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
   await expect(page.getByText('No albums yet')).toBeVisible();
+});
+
+test('photos that are picked offline are added after a restart', async ({ member }) => {
+  const { page, context, api } = member;
+  const album = await api.post('/albums', { body: { id: randomUUID(), title: 'Away days' } });
+  await openLink(page, `/albums/${album.id}`);
+  await expect(page.getByText('An empty album')).toBeVisible();
+  await context.setOffline(true);
+  await pickPhotos(page, 'Add photos', ['crowd.jpg', 'corner.jpg']);
+  await expect(page.getByRole('button', { name: 'Photo waiting to be added' })).toHaveCount(2);
+
+  await restartOffline(member);
+  await context.setOffline(false);
+
+  const listPhotos = async () =>
+    (await api.get('/albums/{albumId}', { path: { albumId: album.id } })).photos;
+  await expect.poll(listPhotos).toHaveLength(2);
 });

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
+import { createReply, createTopic } from './support/forum';
 import { restartOffline } from './support/restartOffline';
 import { createPost, makeFriends, pickPhotos } from './support/social';
 import { createUser } from './support/users';
@@ -11,15 +11,9 @@ test('acceptance 6: a friend’s reply shows in the feed and opens the topic', a
     ['Sam Reyes', 'Leo Brandt', 'Maya Okafor'].map((name) => createUser(name)),
   );
   await makeFriends(replier, reader);
-  const { items: categories } = await opener.api.get('/categories');
   const title = 'Is the back three here to stay?';
-  const topic = await opener.api.post('/topics', {
-    body: { id: randomUUID(), categoryId: categories[2].id, title, body: 'Discuss.', imageIds: [] },
-  });
-  await replier.api.post('/topics/{topicId}/replies', {
-    path: { topicId: topic.id },
-    body: { id: randomUUID(), body: 'Only with both wing-backs fit.' },
-  });
+  const topic = await createTopic(opener, { title, body: 'Discuss.' });
+  await createReply(replier, topic.id, 'Only with both wing-backs fit.');
   const { page } = await openApp(reader);
 
   await page.getByRole('button', { name: `Leo Brandt replied in ${title}` }).click();

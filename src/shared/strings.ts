@@ -15,7 +15,7 @@ export const commonStrings = {
     copy: 'Copy',
     delete: 'Delete',
     discard: 'Discard',
-    done: 'Done',
+
     edit: 'Edit',
     goBack: 'Go back',
     more: 'More options',

@@ -17,7 +17,7 @@ import { getWriteType, isBulkWrite, type QueuedWrite } from './writeType';
 
 const maxRetryDelayMs = 30_000;
 
-/** The oldest pending write. A delayed write holds up the later ones of its type, and no others. */
+/** The oldest pending write. A delayed write blocks the later ones of its type, and no others. */
 function findNextWrite(writes: QueuedWrite[]): QueuedWrite | undefined {
   const delayedTypeNames = new Set<string>();
   for (const write of writes) {

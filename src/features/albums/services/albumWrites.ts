@@ -37,7 +37,7 @@ export const albumPhotoWrite: WriteType<AlbumPhotoPayload, Schema<'Image'>> = {
   onSuccess: (image, { payload }) => addCachedPhoto(payload.albumId, image),
 };
 
-/** Queues one write per photo, so that a rejected photo does not hold up the others. */
+/** Queues one write per photo, so that a rejected photo does not block the others. */
 export function enqueueAlbumUploads(albumId: string, photos: LocalPhoto[]): void {
   photos.forEach((photo) => enqueueWrite(albumPhotoWrite, { albumId, photo }, [photo]));
 }

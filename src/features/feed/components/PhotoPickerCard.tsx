@@ -7,7 +7,7 @@ import type { LocalPhoto } from '../../../shared/media/photo';
 import { usePhotoPicker } from '../../../shared/media/usePhotoPicker';
 import { colors } from '../../../shared/theme/tokens';
 
-/** Stands in for the photos of a new post until the first is picked. */
+/** The placeholder for the photos of a new post until the first is picked. */
 export function PhotoPickerCard({ onPick }: { onPick: (photos: LocalPhoto[]) => void }) {
   const { t } = useTranslation('feed');
   const { max } = fieldLimits.feedPhotos;

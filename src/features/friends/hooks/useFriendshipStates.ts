@@ -16,7 +16,7 @@ export function useFriendshipStates(
     placeholderData: keepPreviousData,
   });
 
-  // Sending a request is safe in every state, so `none` stands in for a state that failed to load.
+  // Sending a request is safe in every state, so `none` is the fallback after a failed load.
   const fallbackState = query.isError ? 'none' : undefined;
 
   return (userId: string) =>

@@ -4,7 +4,7 @@ import { openRoute } from '../../../shared/navigation/openRoute';
 import { applyRead } from './notificationCache';
 import { markNotificationRead } from './notificationsApi';
 
-/** Marks a notification read. If the request fails, it simply stays unread. */
+/** Marks a notification read. If the request fails, it stays unread. */
 export function readNotification(id: string): void {
   markNotificationRead(id).then(() => applyRead(id), noop);
 }
