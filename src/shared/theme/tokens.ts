@@ -60,7 +60,6 @@ export const gradients = {
   liveCard: [colors.primaryDeep, colors.cardBackground],
   profileCover: [colors.background, colors.primaryDeep, colors.primaryStrong],
   reward: ['#d99a1c', colors.medalGold],
-  pitch: [colors.pitchDark, colors.pitchLight],
   bronze: ['#e2a370', '#a8683a'],
   silver: ['#eef1fb', '#9aa3c2'],
   gold: [colors.medalGold, '#d99a1c'],
