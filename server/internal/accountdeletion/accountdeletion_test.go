@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -30,6 +31,16 @@ func TestSignInCodeDoesNotDeleteTheAccount(t *testing.T) {
 
 	response.RequireError(http.StatusBadRequest, api.ErrorCodeCodeIncorrect)
 	leaver.Get("/me").RequireSuccess()
+}
+
+func TestRepeatedDeletionRequestSucceeds(t *testing.T) {
+	server, leaver, _ := startServer(t)
+	purpose := api.CodePurposeAccountDeletion
+	leaver.Post("/auth/request-code", api.RequestCodeRequest{Phone: leaver.Phone, Purpose: &purpose}).RequireSuccess()
+	request := api.VerifyCodeRequest{Phone: leaver.Phone, Code: server.Sms.ListSent(leaver.Phone)[0].Code, Purpose: &purpose, RequestID: new(uuid.New())}
+	leaver.Post("/auth/verify", request).RequireSuccess()
+
+	assert.Equal(t, http.StatusNoContent, leaver.Post("/auth/verify", request).Status)
 }
 
 func TestDeletionSignsOutEveryDevice(t *testing.T) {

@@ -69,7 +69,7 @@ func Start(t testing.TB, options ...func(*config.Config)) *Server {
 		"AUDIO_UDP_PORT":    "0",
 		"AUDIO_TCP_PORT":    "0",
 		"JOB_POLL_INTERVAL": "200ms",
-		// The limiter runs on real time, in which a test's advanced hours are moments.
+		// The limiter reads the system clock, so advancing Clock does not reset its window.
 		"USER_REQUESTS_PER_MINUTE": "1000000",
 	})
 	require.NoError(t, err)
