@@ -74,10 +74,14 @@ func listRepliesDescending(ctx context.Context, q database.Querier, viewerID, to
 		ORDER BY sequence DESC LIMIT $4`, viewerID, topicID, last, limit)
 }
 
+// listRepliesBySequence looks up each id separately. With sequence = ANY($3), the planner expects a
+// topic of average length and reads all of its replies.
 func listRepliesBySequence(ctx context.Context, q database.Querier, viewerID, topicID uuid.UUID, sequences []int) ([]api.Reply, error) {
-	return database.QueryRows[api.Reply](ctx, q,
-		`SELECT `+replyColumns+` FROM replies WHERE topic_id = $2 AND sequence = ANY($3) AND `+isReplyVisible,
-		viewerID, topicID, sequences)
+	return database.QueryRows[api.Reply](ctx, q, `
+		SELECT `+replyColumns+` FROM replies
+		WHERE id = ANY (ARRAY(
+			SELECT (SELECT id FROM replies WHERE topic_id = $2 AND sequence = selected) FROM unnest($3::integer[]) AS selected
+		)) AND `+isReplyVisible, viewerID, topicID, sequences)
 }
 
 func countRepliesAfter(ctx context.Context, q database.Querier, viewerID, topicID uuid.UUID, sequence int) (int, error) {

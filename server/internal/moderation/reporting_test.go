@@ -57,6 +57,29 @@ func TestReportedMessageRevealsOnlyTheThreeBeforeIt(t *testing.T) {
 	f.moderator.Get(privateImage.URL).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
+func TestReportHoldsTheThreeLinesBeforeItsTarget(t *testing.T) {
+	f := startFixture(t)
+	topic, post, room := f.reporter.CreateTopic("Derby"), f.reporter.CreatePhotoPost("Away end"), f.reporter.OpenRoom("Half-time")
+	f.author.JoinRoom(room.ID)
+
+	for targetType, create := range map[api.ReportTargetType]func(text string) api.ID{
+		api.ReportTargetTypeReply:           func(text string) api.ID { return f.author.CreateReply(topic.ID, text).ID },
+		api.ReportTargetTypeComment:         func(text string) api.ID { return f.author.CreateComment(post.ID, text).ID },
+		api.ReportTargetTypeRoomChatMessage: func(text string) api.ID { return f.author.SendRoomChatMessage(room.ID, text).ID },
+	} {
+		ids := map[string]api.ID{}
+		for _, text := range []string{"1", "2", "3", "4", "reported", "later"} {
+			ids[text] = create(text)
+			f.Clock.Advance(2 * time.Second)
+		}
+
+		detail := f.getDetail(f.reporter.Report(targetType, ids["reported"]))
+
+		expected := []api.ReportContextLine{{IsByAuthor: true, Text: "2"}, {IsByAuthor: true, Text: "3"}, {IsByAuthor: true, Text: "4"}}
+		assert.Equal(t, expected, detail.Context.EarlierLines, targetType)
+	}
+}
+
 func TestReporterStaysAnonymous(t *testing.T) {
 	f := startFixture(t)
 	reportID := f.reportNewMessage()

@@ -16,6 +16,9 @@ import (
 
 const defaultLimit = 20
 
+// ArgumentCount is the number of arguments that precede those of a paged query.
+const ArgumentCount = 3
+
 // MaxBadgeCount bounds the count behind a badge, which shows "99+".
 const MaxBadgeCount = 100
 

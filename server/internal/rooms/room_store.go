@@ -44,16 +44,24 @@ func formatRoomColumns(viewer string) string {
 var getRoomQuery = `SELECT ` + formatRoomColumns("$2") + ` FROM rooms WHERE id = $1 AND ` + formatVisibleCondition("$2", "$3")
 
 func listRooms(ctx context.Context, db *database.DB, viewerID uuid.UUID, params api.ListRoomsParams) (pagination.Page[api.Room], error) {
-	filter := formatVisibleCondition("$4", "$5") + `
-		AND ($6::uuid IS NULL OR category_id = $6) AND ($7::uuid IS NULL OR topic_id = $7)`
+	filter, arguments := formatVisibleCondition("$4", "$5"), []any{viewerID, db.Now()}
+	// A condition on a parameter that can be NULL would share one plan between the two cases.
+	addEqualityFilter := func(column string, id *uuid.UUID) {
+		if id != nil {
+			arguments = append(arguments, id)
+			filter += fmt.Sprintf(` AND %s = $%d`, column, pagination.ArgumentCount+len(arguments))
+		}
+	}
+	addEqualityFilter("category_id", params.CategoryID)
+	addEqualityFilter("topic_id", params.TopicID)
 	if params.HostedByFriends != nil && *params.HostedByFriends {
-		filter += ` AND host_id IN (SELECT friend_id FROM friend_pairs WHERE user_id = $4)`
+		// IS TRUE makes the friends a hash table, instead of an index lookup per friend.
+		filter += ` AND (host_id IN (SELECT friend_id FROM friend_pairs WHERE user_id = $4)) IS TRUE`
 	}
 	if params.WithReminder != nil && *params.WithReminder {
 		filter += ` AND id IN (SELECT room_id FROM room_reminders WHERE user_id = $4)`
 	}
 	request := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
-	arguments := []any{viewerID, db.Now(), params.CategoryID, params.TopicID}
 
 	if params.State == api.RoomListStateScheduled {
 		return pagination.QueryOldestFirst[api.Room](ctx, db, request, `
