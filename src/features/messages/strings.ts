@@ -27,7 +27,6 @@ export const messagesStrings = {
     challenge: 'Challenge to a game',
     viewProfile: 'View profile',
     report: 'Report',
-    block: 'Block',
     emptyTitle: 'Say hello',
     emptyMessage: 'This is the start of your private conversation with {{name}}.',
     unavailableTitle: 'Conversation unavailable',

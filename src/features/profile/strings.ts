@@ -9,7 +9,6 @@ export const profileStrings = {
     challenge: 'Challenge to a game',
     share: 'Share profile',
     report: 'Report',
-    block: 'Block',
     deleteAccount: 'Delete account',
   },
   stats: {

@@ -91,7 +91,6 @@ export const roomsStrings = {
     noListeners: 'No listeners yet',
     noListenersMessage: 'Share the room to bring fans in.',
     share: 'Share room',
-    shareText: '{{title}}, on Floodlight: {{url}}',
     end: 'End room',
     endDescription: 'Closes it for everyone',
     endTitle: 'End this room?',
@@ -125,7 +124,6 @@ export const roomsStrings = {
     timeLeft: '{{countdown}} left',
     viewProfile: 'View profile',
     report: 'Report',
-    block: 'Block',
     actions: {
       acceptHand: 'Make speaker',
       dismissHand: 'Dismiss hand',

@@ -7,8 +7,8 @@ import { showMenu } from '../../../shared/components/sheet/showMenu';
 import { UserRow } from '../../../shared/components/users/UserRow';
 import { useCloseScreen } from '../../../shared/navigation/useCloseScreen';
 import { useOpenProfile } from '../../../shared/navigation/useOpenProfile';
-import { showReportSheet } from '../../safety/components/showReportSheet';
-import { confirmBlock } from '../../safety/services/confirmBlock';
+import { createBlockItem } from '../../safety/components/createBlockItem';
+import { createReportItem } from '../../safety/components/createReportItem';
 import { useIsPeerTyping } from '../store/typingStore';
 
 export function ThreadHeader({ peer }: { peer: Schema<'UserSummary'> }) {
@@ -26,12 +26,6 @@ export function ThreadHeader({ peer }: { peer: Schema<'UserSummary'> }) {
     );
   }
 
-  async function blockPeer() {
-    if (await confirmBlock(peer)) {
-      closeScreen();
-    }
-  }
-
   function showThreadMenu() {
     showMenu({
       title: peer.displayName,
@@ -41,18 +35,8 @@ export function ThreadHeader({ peer }: { peer: Schema<'UserSummary'> }) {
           icon: 'person-outline',
           onPress: () => openProfile(peer.id),
         },
-        {
-          label: t('thread.report'),
-          icon: 'flag-outline',
-          isDestructive: true,
-          onPress: () => showReportSheet({ type: 'user', id: peer.id }),
-        },
-        {
-          label: t('thread.block'),
-          icon: 'ban-outline',
-          isDestructive: true,
-          onPress: () => void blockPeer(),
-        },
+        createReportItem(t('thread.report'), { type: 'user', id: peer.id }),
+        createBlockItem(peer, closeScreen),
       ],
     });
   }

@@ -7,7 +7,7 @@ import { Text } from '../../../shared/components/Text';
 import { copyText } from '../../../shared/sharing/copyText';
 import { showErrorToast } from '../../../shared/components/toast/toastStore';
 import { confirmDiscardWrite } from '../../../shared/offline/confirmDiscardWrite';
-import { showReportSheet } from '../../safety/components/showReportSheet';
+import { createReportItem } from '../../safety/components/createReportItem';
 import { startMessageEdit } from '../store/messageDraft';
 import { applyMessage } from '../services/messageCache';
 import { deleteMessage } from '../services/messagesApi';
@@ -47,12 +47,7 @@ function showMessageMenu(text: string, items: MenuItem[]): void {
 export function showSentMessageMenu(message: Schema<'Message'>, peer: Schema<'UserSummary'>): void {
   if (message.senderId === peer.id) {
     showMessageMenu(message.text, [
-      {
-        label: t('messages:message.report'),
-        icon: 'flag-outline',
-        isDestructive: true,
-        onPress: () => showReportSheet({ type: 'message', id: message.id }),
-      },
+      createReportItem(t('messages:message.report'), { type: 'message', id: message.id }),
     ]);
     return;
   }

@@ -4,19 +4,13 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { showMenu } from '../../../shared/components/sheet/showMenu';
 import { useCloseScreen } from '../../../shared/navigation/useCloseScreen';
 import { shareLink } from '../../../shared/sharing/shareLink';
+import { createBlockItem } from '../../safety/components/createBlockItem';
 import { createReportItem } from '../../safety/components/createReportItem';
-import { confirmBlock } from '../../safety/services/confirmBlock';
 
 /** The menu of another user's profile. */
 export function ProfileMenuButton({ user }: { user: Schema<'UserSummary'> }) {
   const { t } = useTranslation(['profile', 'common']);
   const closeScreen = useCloseScreen();
-
-  async function blockUser() {
-    if (await confirmBlock(user)) {
-      closeScreen();
-    }
-  }
 
   function openMenu() {
     showMenu({
@@ -28,12 +22,7 @@ export function ProfileMenuButton({ user }: { user: Schema<'UserSummary'> }) {
           onPress: () => shareLink(`/users/${user.id}`),
         },
         createReportItem(t('actions.report'), { type: 'user', id: user.id }),
-        {
-          label: t('actions.block'),
-          icon: 'ban-outline',
-          isDestructive: true,
-          onPress: () => void blockUser(),
-        },
+        createBlockItem(user, closeScreen),
       ],
     });
   }

@@ -3,7 +3,7 @@ import { showMenu } from '../../../../shared/components/sheet/showMenu';
 import { showErrorToast } from '../../../../shared/components/toast/toastStore';
 import { getDisplayName } from '../../../../shared/format/users';
 import { copyText } from '../../../../shared/sharing/copyText';
-import { showReportSheet } from '../../../safety/components/showReportSheet';
+import { createReportItem } from '../../../safety/components/createReportItem';
 import { deleteChatMessage } from '../../services/chat';
 import { selectCanModerate, useRoomStore } from '../../store/roomStore';
 import type { RoomChatMessage } from '../../types';
@@ -23,11 +23,7 @@ export function showChatMessageMenu(roomId: string, { id, author, text }: RoomCh
         icon: 'copy-outline',
         onPress: () => copyText(text, t('rooms:chat.copied')),
       },
-      !isOwn && {
-        label: t('rooms:chat.report'),
-        icon: 'flag-outline',
-        onPress: () => showReportSheet({ type: 'roomChatMessage', id }),
-      },
+      !isOwn && createReportItem(t('rooms:chat.report'), { type: 'roomChatMessage', id }),
       (isOwn || canModerateAuthor) && {
         label: t('rooms:chat.delete'),
         icon: 'trash-outline',

@@ -7,8 +7,8 @@ import { showErrorToast, showToast } from '../../../../shared/components/toast/t
 import { UserRow } from '../../../../shared/components/users/UserRow';
 import { getDisplayName } from '../../../../shared/format/users';
 import { openRoute } from '../../../../shared/navigation/openRoute';
-import { showReportSheet } from '../../../safety/components/showReportSheet';
-import { confirmBlock } from '../../../safety/services/confirmBlock';
+import { createBlockItem } from '../../../safety/components/createBlockItem';
+import { createReportItem } from '../../../safety/components/createReportItem';
 import { listParticipantActions, type ParticipantAction } from '../../participantActions';
 import {
   clearParticipantMute,
@@ -113,17 +113,8 @@ export function showParticipantMenu(roomId: string, user: User): void {
       },
       isOwn && createStepDownItem(roomId, selectOwnRole(state)),
       ...actions.map((action) => createHostToolItem(roomId, user, action)),
-      !isOwn && {
-        label: t('rooms:participant.report'),
-        icon: 'flag-outline',
-        onPress: () => showReportSheet({ type: 'user', id: user.id }),
-      },
-      !isOwn &&
-        !state.blockedUserIds.includes(user.id) && {
-          label: t('rooms:participant.block'),
-          icon: 'ban-outline',
-          onPress: () => void confirmBlock(user),
-        },
+      !isOwn && createReportItem(t('rooms:participant.report'), { type: 'user', id: user.id }),
+      !isOwn && !state.blockedUserIds.includes(user.id) && createBlockItem(user),
     ],
   });
 }

@@ -1,12 +1,11 @@
 import { t } from 'i18next';
-import { getPlatform } from '../../../../platform/platform';
 import { confirmAction } from '../../../../shared/components/sheet/confirmAction';
 import { showSheet } from '../../../../shared/components/sheet/sheetStore';
 import { showMenu, type MenuItem } from '../../../../shared/components/sheet/showMenu';
 import { showErrorToast } from '../../../../shared/components/toast/toastStore';
-import { createLinkUrl } from '../../../../shared/navigation/openRoute';
 import { getAccount } from '../../../../shared/session/sessionStore';
-import { showReportSheet } from '../../../safety/components/showReportSheet';
+import { shareLink } from '../../../../shared/sharing/shareLink';
+import { createReportItem } from '../../../safety/components/createReportItem';
 import { endRoom } from '../../services/roomsApi';
 import { leaveRoom } from '../../services/roomSession';
 import { selectCanModerate, selectOwnRole, useRoomStore } from '../../store/roomStore';
@@ -15,8 +14,7 @@ import { CallInSheet } from '../hands/CallInSheet';
 import { createStepDownItem } from '../participants/showParticipantMenu';
 
 export function shareRoom({ id, title }: Room): void {
-  const text = t('rooms:room.shareText', { title, url: createLinkUrl(`/rooms/${id}`) });
-  getPlatform().share.shareText(text).catch(showErrorToast);
+  shareLink(`/rooms/${id}`, title);
 }
 
 async function confirmRoomEnd(roomId: string): Promise<void> {
@@ -81,11 +79,8 @@ export function showRoomMenu(room: Room): void {
         },
       createStepDownItem(room.id, role),
       role === 'host' && createEndItem(room.id),
-      room.host.id !== getAccount().id && {
-        label: t('rooms:room.report'),
-        icon: 'flag-outline',
-        onPress: () => showReportSheet({ type: 'room', id: room.id }),
-      },
+      room.host.id !== getAccount().id &&
+        createReportItem(t('rooms:room.report'), { type: 'room', id: room.id }),
     ],
   });
 }
