@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUserSearch } from '../../../shared/api/useUserSearch';
 import { SearchField } from '../../../shared/components/forms/SearchField';
 import { IconButton } from '../../../shared/components/IconButton';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../shared/components/layout/Screen';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
 import type { ScreenProps } from '../../../shared/navigation/types';
-import { useUserSearch } from '../../messages/hooks/useUserSearch';
 import { CandidateList } from '../components/CandidateList';
 import { FriendSuggestions } from '../components/FriendSuggestions';
 import { useFriendRequestCount } from '../hooks/useFriendRequests';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../../shared/api/schema';
+import { useUserSearch } from '../../../shared/api/useUserSearch';
 import { QueryList } from '../../../shared/components/lists/QueryList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { UserListSkeleton } from '../../../shared/components/states/Skeleton';
 import { UserRow } from '../../../shared/components/users/UserRow';
-import { useUserSearch } from '../hooks/useUserSearch';
 
 interface UserSearchResultsProps {
   /** The search text as typed. It must not be blank. */

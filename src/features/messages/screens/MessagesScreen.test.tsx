@@ -79,3 +79,17 @@ it('opens a thread with a user who is found by name', async () => {
 
   expect(getCurrentRoute()).toEqual({ name: 'Conversation', params: { userId: noor.id } });
 });
+
+it('stops suggesting a user when the friendship ends', async () => {
+  const friendsRoute = `GET /users/${environment.account.id}/friends`;
+  environment.server.on(friendsRoute, { items: [noor] });
+  await openList([]);
+  fireEvent.press(await screen.findByRole('button', { name: 'New message' }));
+  await screen.findByRole('button', { name: /^Noor Haddad/ });
+  environment.server.on(friendsRoute, { items: [] });
+
+  const friendship = { userId: noor.id, state: 'none' } as const;
+  await environment.socket.emitEvent({ type: 'friendship.changed', friendship });
+
+  expect(await screen.findByText('Who’s it for?')).toBeOnTheScreen();
+});

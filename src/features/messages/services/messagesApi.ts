@@ -38,11 +38,3 @@ export function editMessage(messageId: string, text: string) {
 export function deleteMessage(messageId: string) {
   return api.delete('/messages/{messageId}', { path: { messageId } });
 }
-
-export function listFriends(userId: string, cursor: string | undefined, signal: AbortSignal) {
-  return api.get('/users/{userId}/friends', { path: { userId }, query: { cursor }, signal });
-}
-
-export function searchUsers(query: string, signal: AbortSignal) {
-  return api.get('/users', { query: { query }, signal });
-}

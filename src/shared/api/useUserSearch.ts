@@ -1,7 +1,7 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { fieldLimits } from '../../../shared/api/fieldLimits';
-import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
-import { searchUsers } from '../services/messagesApi';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { api } from './client';
+import { fieldLimits } from './fieldLimits';
 
 /** Finds users as `text` is typed. The previous results stay until the next ones arrive. */
 export function useUserSearch(text: string) {
@@ -10,7 +10,9 @@ export function useUserSearch(text: string) {
   );
   return useQuery({
     queryKey: ['userSearch', searchText],
-    queryFn: searchText ? ({ signal }) => searchUsers(searchText, signal) : skipToken,
+    queryFn: searchText
+      ? ({ signal }) => api.get('/users', { query: { query: searchText }, signal })
+      : skipToken,
     select: (result) => result.items,
     placeholderData: searchText ? keepPreviousData : undefined,
   });
