@@ -26,7 +26,10 @@ export function OutcomeBanner({ kick }: { kick: Kick }) {
       entering={ZoomIn}
       style={{ position: 'absolute', bottom: '7%', alignSelf: 'center' }}
     >
-      <View className="-skew-x-12 overflow-hidden rounded-tag bg-rewardAccent px-8 py-1.5">
+      <View
+        className="overflow-hidden rounded-tag bg-rewardAccent px-8 py-1.5"
+        style={{ transform: [{ rotate: '-4deg' }] }}
+      >
         <Gradient colors={isFavorable ? gradients.gold : opponentGradient} />
         <Text variant="display" color="background" allowFontScaling={false}>
           {message}
