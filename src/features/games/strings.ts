@@ -51,6 +51,9 @@ export const gamesStrings = {
     emptyTitle: 'No friends yet',
     emptyMessage: 'Add friends to challenge them, or try a quick match.',
     find: 'Find friends',
+    requiredTitle: 'Friends only',
+    requiredMessage: 'Add {{name}} as a friend, and you can challenge them once they accept.',
+    viewProfile: 'View profile',
     challengeTitle: 'Challenge {{name}}',
     pickGame: 'They’ll have 5 minutes to accept.',
     challengeLabel: 'Challenge {{name}} to {{game}}',
@@ -74,7 +77,6 @@ export const gamesStrings = {
   game: {
     prize: 'Winner earns {{points}} points',
     you: 'You',
-    yourMove: 'Your move',
     thinking: 'Thinking…',
     waiting: 'Waiting',
     secondsLeft_one: '{{count}} second left',

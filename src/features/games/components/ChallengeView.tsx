@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Glow } from '../../../shared/components/Glow';
 import { BottomBar } from '../../../shared/components/layout/BottomBar';
+import { ScrollContent } from '../../../shared/components/layout/ScrollContent';
 import { Text } from '../../../shared/components/Text';
 import { Avatar } from '../../../shared/components/users/Avatar';
 import { UserProfileLink } from '../../../shared/components/users/UserProfileLink';
@@ -35,9 +36,9 @@ export function ChallengeView({ game }: { game: Game }) {
 
   return (
     <>
-      <View className="flex-1 items-center justify-center gap-3 px-gutter">
+      <ScrollContent className="items-center justify-center gap-3">
         <View className="mb-3 items-center justify-center gap-8">
-          <Glow size={380} opacity={isOpen ? 1 : 0.5} />
+          <Glow size={340} opacity={isOpen ? 1 : 0.5} />
           <GameArt type={game.type} size={120} />
           <View className="flex-row items-center gap-6">
             <UserProfileLink user={game.viewer.user}>
@@ -51,14 +52,14 @@ export function ChallengeView({ game }: { game: Game }) {
             </UserProfileLink>
           </View>
         </View>
-        <Text role="heading" variant="title" numberOfLines={2} className="text-center">
+        <Text role="heading" variant="title" className="text-center">
           {t(`challenge.${titleKey}`, { name: getFirstName(game.opponent.user) })}
         </Text>
         <Text color="textSecondary" className="max-w-[300px] text-center">
           {t(`challenge.${hintKey}`)}
         </Text>
         {isOpen && <ChallengeExpiry game={game} />}
-      </View>
+      </ScrollContent>
       <BottomBar>{isOpen ? <ChallengeButtons game={game} /> : <BackToGamesButton />}</BottomBar>
     </>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { Button } from '../../../shared/components/Button';
 import { PagedList } from '../../../shared/components/lists/PagedList';
 import { Sheet } from '../../../shared/components/sheet/Sheet';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
@@ -7,7 +7,6 @@ import { UserListSkeleton } from '../../../shared/components/states/Skeleton';
 import { UserRow } from '../../../shared/components/users/UserRow';
 import { navigationRef } from '../../../shared/navigation/navigationRef';
 import { useAccountId } from '../../../shared/session/sessionStore';
-import { colors } from '../../../shared/theme/tokens';
 import { useFriends } from '../../friends/hooks/useFriends';
 import { useChallenge } from '../hooks/useGameCommands';
 import type { GameType } from '../services/gamesApi';
@@ -18,12 +17,6 @@ export function FriendPickerSheet({ type }: { type: GameType }) {
   const friends = useFriends(useAccountId());
   const challenge = useChallenge(openGame);
   const pendingId = challenge.isPending ? challenge.variables.opponentId : undefined;
-
-  function challengeFriend(opponentId: string) {
-    if (!challenge.isPending) {
-      challenge.mutate({ type, opponentId });
-    }
-  }
 
   return (
     <Sheet isTall title={t('friends.title')} subtitle={t(`names.${type}`)}>
@@ -37,13 +30,16 @@ export function FriendPickerSheet({ type }: { type: GameType }) {
             user={friend}
             subtitle={`@${friend.username}`}
             avatarSize={44}
-            onPress={() => challengeFriend(friend.id)}
             trailing={
-              friend.id === pendingId && (
-                <View aria-hidden>
-                  <ActivityIndicator color={colors.primary} />
-                </View>
-              )
+              <Button
+                variant="secondary"
+                size="small"
+                label={t('lobby.challenge')}
+                accessibilityLabel={t('friends.challengeTitle', { name: friend.displayName })}
+                isBusy={friend.id === pendingId}
+                isDisabled={challenge.isPending && friend.id !== pendingId}
+                onPress={() => challenge.mutate({ type, opponentId: friend.id })}
+              />
             }
           />
         )}

@@ -34,9 +34,11 @@ export function PlayerBar({ game, player, status, badge }: PlayerBarProps) {
         <>
           <View className="items-end gap-1">
             <View className="flex-row">{badge}</View>
-            <Text variant="caption" color={timeoutCount > 0 ? 'warning' : undefined}>
-              {t('game.timeouts', { timeoutCount, limit: game.rules.forfeitTimeoutCount })}
-            </Text>
+            {timeoutCount > 0 && (
+              <Text variant="caption" color="warning" maxFontSizeMultiplier={1.2}>
+                {t('game.timeouts', { timeoutCount, limit: game.rules.forfeitTimeoutCount })}
+              </Text>
+            )}
           </View>
           {isToMove && <TurnClock game={game} />}
         </>

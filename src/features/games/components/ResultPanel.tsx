@@ -36,7 +36,7 @@ function ResultActions({ game }: { game: Game }) {
           message={t('result.rematchOffered', { name: getFirstName(opponent) })}
         />
       )}
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         <BackToGamesButton className="grow" />
         {game.result?.reason !== 'forfeited' && !opponent.isDeleted && (
           <Button
@@ -72,7 +72,7 @@ export function ResultPanel({ game, result }: { game: Game; result: Schema<'Game
           <IconTile icon={icon} color={color} size={56} />
           <View className="flex-1">
             <View className="flex-row items-center justify-between gap-2">
-              <Text role="heading" variant="title" numberOfLines={1} className="shrink">
+              <Text role="heading" variant="title" numberOfLines={2} className="shrink">
                 {t(`result.titles.${outcome}`, { name })}
               </Text>
               {outcome === 'won' && (

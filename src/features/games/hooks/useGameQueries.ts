@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { useRefetchOnFocus } from '../../../shared/hooks/useRefetchOnFocus';
 import { useSocketStatusStore } from '../../../shared/realtime/socket';
 import { gameKeys } from '../services/gameCache';
-import { getGame, getLobby, getOpponent } from '../services/gamesApi';
+import { getGame, getLobby, getOpponentProfile } from '../services/gamesApi';
 
 const fallbackPollIntervalMs = 3000;
 
@@ -27,9 +28,13 @@ export function useGame(gameId: string) {
   });
 }
 
-export function useOpponent(userId: string) {
+/** Always loaded anew, since the two users may have become friends on another screen. */
+export function useOpponentProfile(userId: string) {
+  const queryKey = gameKeys.opponent(userId);
+  useRefetchOnFocus(queryKey);
   return useQuery({
-    queryKey: gameKeys.opponent(userId),
-    queryFn: ({ signal }) => getOpponent(userId, signal),
+    queryKey,
+    queryFn: ({ signal }) => getOpponentProfile(userId, signal),
+    staleTime: 0,
   });
 }

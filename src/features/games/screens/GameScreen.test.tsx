@@ -63,6 +63,12 @@ it('counts down on the server’s clock', async () => {
   expect(await screen.findByRole('timer', { name: /^[3-6]\d seconds left$/ })).toBeOnTheScreen();
 });
 
+it('shows the timeouts of only the player who has some', async () => {
+  await renderGame(environment, buildGame({ opponent: { ...game.opponent, timeoutCount: 2 } }));
+
+  expect(screen.getByText(/timeouts$/)).toHaveTextContent('2/3 timeouts');
+});
+
 it('warns that an early resignation leaves no winner', async () => {
   await renderGame(environment, buildGame({ canAbandon: true }));
 

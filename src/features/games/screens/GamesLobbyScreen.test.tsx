@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { buildEndedGame, buildGame, buildLobby, emitGame } from '../../../../test/gameBuilders';
@@ -75,7 +75,7 @@ it('offers the way to the board when a turn begins on another screen', async () 
 
 it('challenges the friend that the route names', async () => {
   const friend = buildUser();
-  environment.server.on(`GET /users/${friend.id}/profile`, { user: friend });
+  environment.server.on(`GET /users/${friend.id}/profile`, { user: friend, isFriend: true });
   environment.server.on('POST /games', buildGame({ state: 'waiting', board: undefined }));
   environment.server.on('GET /games/{gameId}', () => new Promise(() => undefined));
   await renderApp(environment, { route: `/games?opponentId=${friend.id}` });
@@ -85,6 +85,39 @@ it('challenges the friend that the route names', async () => {
   expect(await screen.findByText('Waiting for Leo')).toBeOnTheScreen();
   const [{ body }] = environment.server.getRequests('POST /games');
   expect(body).toMatchObject({ type: 'fourInARow', opponentId: friend.id });
+});
+
+it('offers no game against a user who is not a friend', async () => {
+  const stranger = buildUser();
+  environment.server.on(`GET /users/${stranger.id}/profile`, { user: stranger, isFriend: false });
+
+  await renderApp(environment, { route: `/games?opponentId=${stranger.id}` });
+
+  expect(await screen.findByText('Friends only')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Challenge Leo/ })).toBeNull();
+});
+
+it('opens the opponent’s profile from a game’s row', async () => {
+  const game = buildGame();
+  await openLobby({ activeGames: [game] });
+
+  fireEvent.press(screen.getByLabelText('Leo Brandt'));
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'UserProfile',
+    params: { userId: game.opponent.user.id },
+  });
+});
+
+it('opens a profile from the friend picker', async () => {
+  const friend = buildUser();
+  environment.server.on(`GET /users/${environment.account.id}/friends`, { items: [friend] });
+  await openLobby();
+  await pressButton('Challenge a friend: Backgammon');
+
+  await pressButton(/^Leo Brandt, @/);
+
+  expect(getCurrentRoute()).toEqual({ name: 'UserProfile', params: { userId: friend.id } });
 });
 
 it('replaces the lobby while the device is offline', async () => {

@@ -18,9 +18,8 @@ export function getGame(gameId: string, signal: AbortSignal) {
   return api.get('/games/{gameId}', { path: { gameId }, signal });
 }
 
-export async function getOpponent(userId: string, signal: AbortSignal) {
-  const { user } = await api.get('/users/{userId}/profile', { path: { userId }, signal });
-  return user;
+export function getOpponentProfile(userId: string, signal: AbortSignal) {
+  return api.get('/users/{userId}/profile', { path: { userId }, signal });
 }
 
 export function joinQueue(type: GameType) {
