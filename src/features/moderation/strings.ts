@@ -39,6 +39,8 @@ export const moderationStrings = {
     openReportCount_other: '{{count}} open reports',
     filterLabel: 'Reason',
     allReasons: 'All',
+    openHint: 'Opens the report',
+    noPreview: 'No text or photo',
     emptyTitle: 'All clear',
     emptyMessage: 'Nothing is waiting for review. New reports will appear here.',
     filteredEmptyTitle: 'Nothing under {{reason}}',
@@ -102,6 +104,7 @@ export const moderationStrings = {
   },
   suspensions: {
     title: 'Suspensions',
+    subtitle: 'Members who can’t sign in',
     until: 'Until {{date}}',
     permanent: 'Permanent',
     lift: 'Lift',
@@ -115,6 +118,7 @@ export const moderationStrings = {
   },
   auditLog: {
     title: 'Audit log',
+    subtitle: 'Every decision, newest first',
     byModerator: 'By {{name}}',
     emptyTitle: 'No actions yet',
     emptyMessage: 'Every decision that a moderator makes is recorded here.',

@@ -5,22 +5,24 @@ import { Screen } from '../../../shared/components/layout/Screen';
 import { PagedList } from '../../../shared/components/lists/PagedList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { CardListSkeleton } from '../../../shared/components/states/Skeleton';
+import { useOpenProfile } from '../../../shared/navigation/useOpenProfile';
 import { ModerationActionRow } from '../components/ModerationActionRow';
 import { RestrictedState } from '../components/RestrictedState';
 import { useAuditLog } from '../hooks/useModerationQueries';
 
 export function AuditLogScreen() {
   const { t } = useTranslation('moderation');
+  const openProfile = useOpenProfile();
   const query = useAuditLog();
 
   return (
-    <Screen header={<DetailHeader title={t('auditLog.title')} />}>
+    <Screen header={<DetailHeader title={t('auditLog.title')} subtitle={t('auditLog.subtitle')} />}>
       <PagedList
         query={query}
         items={query.data}
         keyExtractor={(action) => action.id}
         renderItem={({ item }) => (
-          <Card>
+          <Card onPress={item.user.isDeleted ? undefined : () => openProfile(item.user.id)}>
             <ModerationActionRow action={item} />
           </Card>
         )}

@@ -4,7 +4,7 @@ import { createEnvironment } from '../../../../test/environment';
 import { failWith } from '../../../../test/fakeServer';
 import { buildQueueEntry } from '../../../../test/moderationBuilders';
 import { pressButton } from '../../../../test/pressButton';
-import { renderApp } from '../../../../test/renderApp';
+import { getCurrentRoute, renderApp } from '../../../../test/renderApp';
 
 const decisionRoute = 'POST /moderation/reports/{reportId}/decision';
 
@@ -24,6 +24,24 @@ async function openQueue(entry = buildQueueEntry()) {
   await screen.findByText('Nobody wants you here');
   return { server, closeReport };
 }
+
+it('opens the report from its preview', async () => {
+  const entry = buildQueueEntry();
+  await openQueue(entry);
+
+  await pressButton(/Nobody wants you here/);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ReportDetail', params: { reportId: entry.id } });
+});
+
+it('opens the profile from the author’s name', async () => {
+  const entry = buildQueueEntry();
+  await openQueue(entry);
+
+  await pressButton('Dan Cole, No earlier actions');
+
+  expect(getCurrentRoute()).toEqual({ name: 'UserProfile', params: { userId: entry.author.id } });
+});
 
 it('dismisses a report with one tap and updates the count', async () => {
   const { server } = await openQueue();

@@ -32,7 +32,7 @@ function ReportSections({ detail }: { detail: Schema<'ReportDetail'> }) {
   const { t } = useTranslation('moderation');
   return (
     <View className="gap-5">
-      <ReportedAuthor entry={detail.entry} opensProfile />
+      <ReportedAuthor entry={detail.entry} />
       <ReportEvidence detail={detail} />
       <ReportList detail={detail} />
       {detail.earlierActions.length > 0 && (

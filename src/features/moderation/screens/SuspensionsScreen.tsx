@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { Schema } from '../../../shared/api/schema';
 import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
 import { DetailHeader } from '../../../shared/components/layout/DetailHeader';
 import { Screen } from '../../../shared/components/layout/Screen';
 import { PagedList } from '../../../shared/components/lists/PagedList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
-import { UserListSkeleton } from '../../../shared/components/states/Skeleton';
+import { CardListSkeleton } from '../../../shared/components/states/Skeleton';
 import { UserRow } from '../../../shared/components/users/UserRow';
 import { formatDate } from '../../../shared/format/time';
 import { RestrictedState } from '../components/RestrictedState';
@@ -47,13 +48,19 @@ export function SuspensionsScreen() {
   const query = useSuspensions();
 
   return (
-    <Screen header={<DetailHeader title={t('suspensions.title')} />}>
+    <Screen
+      header={<DetailHeader title={t('suspensions.title')} subtitle={t('suspensions.subtitle')} />}
+    >
       <PagedList
         query={query}
         items={query.data}
         keyExtractor={({ user }) => user.id}
-        renderItem={({ item }) => <SuspensionRow key={item.user.id} suspension={item} />}
-        skeleton={<UserListSkeleton count={4} />}
+        renderItem={({ item }) => (
+          <Card>
+            <SuspensionRow key={item.user.id} suspension={item} />
+          </Card>
+        )}
+        skeleton={<CardListSkeleton count={4} />}
         empty={
           <EmptyState
             icon="people-outline"
