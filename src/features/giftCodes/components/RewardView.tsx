@@ -37,8 +37,8 @@ export function RewardView({ reward: { trophy, points = 0 }, onEnterAnother }: R
       }
     >
       <View accessible role="alert" className="grow items-center justify-center gap-2">
-        <View className="h-52 items-center justify-center">
-          <Glow size={300} color="rewardAccent" opacity={0.26} />
+        <View className="h-56 items-center justify-center">
+          <Glow size={250} color="rewardAccent" opacity={0.26} />
           <Animated.View entering={ZoomIn.springify()}>
             {trophy ? (
               <TrophyMedal trophy={trophy} size={medalSize} />

@@ -16,11 +16,11 @@ export function ContactButtons({ user, isFriend }: ContactButtonsProps) {
   const navigation = useNavigation();
 
   return (
-    <View className="min-h-11 flex-row items-center gap-2.5">
-      <View className="flex-1">
+    <View className="min-h-11 flex-row flex-wrap items-center gap-2.5">
+      <View className="grow">
         <FriendshipButton user={user} />
       </View>
-      <View className="flex-1">
+      <View className="grow">
         <Button
           variant={isFriend ? 'primary' : 'secondary'}
           size="small"

@@ -29,9 +29,7 @@ function StatTile({ icon, value, caption, label = `${value} ${caption}`, onPress
           {value}
         </Text>
       </View>
-      <Text variant="meta" numberOfLines={1}>
-        {caption}
-      </Text>
+      <Text variant="meta">{caption}</Text>
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { countCharacters, fieldLimits } from '../../../shared/api/fieldLimits';
 import { getErrorMessage } from '../../../shared/api/getErrorMessage';
 import type { Schema } from '../../../shared/api/schema';
 import { Button } from '../../../shared/components/Button';
+import { ErrorText } from '../../../shared/components/forms/ErrorText';
 import { TextField } from '../../../shared/components/forms/TextField';
 import { OptionRow } from '../../../shared/components/OptionRow';
 import { Sheet } from '../../../shared/components/sheet/Sheet';
@@ -63,14 +64,14 @@ function ReportSheet({ target }: { target: ReportTarget }) {
         value={note}
         onChangeText={setNote}
         maxLength={fieldLimits.reportNote.max}
-        error={report.error ? getErrorMessage(report.error) : undefined}
-        isInvalid={false}
       />
+      <ErrorText message={report.error ? getErrorMessage(report.error) : undefined} />
       <Button
         label={t('report.send')}
         isBusy={report.isPending}
         isDisabled={!reason || countCharacters(note) > fieldLimits.reportNote.max}
         onPress={sendReport}
+        className="mt-1"
       />
     </Sheet>
   );

@@ -10,6 +10,7 @@ import { Text } from '../../../shared/components/Text';
 import { UserRow } from '../../../shared/components/users/UserRow';
 import { useBlockList, useUnblockConfirmation } from '../hooks/useBlockList';
 
+/** The row opens no profile, since a block hides it from both users. */
 function BlockedUserRow({ user }: { user: Schema<'UserSummary'> }) {
   const { t } = useTranslation('safety');
   const { confirmUnblock, isPending } = useUnblockConfirmation(user);
