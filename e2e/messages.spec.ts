@@ -166,3 +166,18 @@ test('blocking from a thread hides the conversation and refuses replies', async 
   await blocked.page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(blocked.page.getByText('Not sent. You can’t message this member.')).toBeVisible();
 });
+
+test('the latest message stays in view when the thread loses height to a keyboard', async ({
+  openApp,
+}) => {
+  const [maya, leo] = await Promise.all([createUser('Maya Okafor'), createUser('Leo Brandt')]);
+  for (let index = 1; index <= 10; index++) {
+    await postMessage(leo, maya, `Chance ${index}`);
+  }
+  const { page } = await openApp(maya, { route: getThreadRoute(leo) });
+  await expect(page.getByText('Chance 10')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(page.getByText('Chance 10')).toBeInViewport({ ratio: 1 });
+});

@@ -6,6 +6,7 @@ import type { Schema } from '../../../shared/api/schema';
 import type { PagedQuery } from '../../../shared/api/usePagedQuery';
 import { IconButton } from '../../../shared/components/IconButton';
 import { PagingIndicator } from '../../../shared/components/lists/PagingIndicator';
+import { getDistanceToEnd, useEndAnchor } from '../../../shared/components/lists/useEndAnchor';
 import { Tag } from '../../../shared/components/Tag';
 import { formatDay } from '../../../shared/format/time';
 import { layout } from '../../../shared/theme/tokens';
@@ -25,14 +26,12 @@ const scrollAnchoring = {
   animateAutoScrollToBottom: false,
 };
 
-const maxDistanceAtEnd = 40;
-
 /** Starts at the latest message, follows new ones, and loads older pages near its top. */
 export function MessageList({ thread, rows, query }: MessageListProps) {
   const { t } = useTranslation('messages');
   const { peer, conversation } = thread;
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  const isAtEnd = useRef(false);
+  const { trackScroll, keepEndVisible } = useEndAnchor(listRef);
   const [hasJumpButton, setHasJumpButton] = useState(false);
   const lastOwnMessage = query.data?.find(({ senderId }) => senderId !== peer.id);
   const lastQueuedId = rows.filter((row) => row.kind === 'queued').at(-1)?.id;
@@ -43,17 +42,9 @@ export function MessageList({ thread, rows, query }: MessageListProps) {
     }
   }, [lastQueuedId]);
 
-  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    isAtEnd.current = distanceToEnd <= maxDistanceAtEnd;
-    setHasJumpButton(distanceToEnd > layoutMeasurement.height);
-  }
-
-  // FlashList follows new rows, but can miss a row that changes its height.
-  function keepEndVisible() {
-    if (isAtEnd.current) {
-      listRef.current?.scrollToEnd({ animated: false });
-    }
+  function handleScroll(event: NativeScrollEvent) {
+    trackScroll(event);
+    setHasJumpButton(getDistanceToEnd(event) > event.layoutMeasurement.height);
   }
 
   function loadOlderMessages() {
@@ -92,7 +83,7 @@ export function MessageList({ thread, rows, query }: MessageListProps) {
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={keepEndVisible}>
       <FlashList
         ref={listRef}
         data={rows}

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../../shared/components/Button';
+import { useEndAnchor } from '../../../../shared/components/lists/useEndAnchor';
 import { Notice } from '../../../../shared/components/Notice';
 import { EmptyState } from '../../../../shared/components/states/EmptyState';
 import { UserListSkeleton } from '../../../../shared/components/states/Skeleton';
@@ -47,16 +48,18 @@ export function ChatMessageList({ roomId }: { roomId: string }) {
     [messages, unsentMessages, blockedUserIds],
   );
   const listRef = useRef<FlashListRef<(typeof rows)[number]>>(null);
+  const { trackScroll, keepEndVisible } = useEndAnchor(listRef);
+  const lastUnsentMessage = unsentMessages.at(-1);
 
   // The user's own message is revealed also while the list is scrolled up.
   useEffect(() => {
-    if (unsentMessages.length > 0) {
+    if (lastUnsentMessage) {
       listRef.current?.scrollToEnd();
     }
-  }, [unsentMessages]);
+  }, [lastUnsentMessage]);
 
   return (
-    <View className="flex-1 pb-2">
+    <View className="flex-1 pb-2" onLayout={keepEndVisible}>
       {history === 'failed' && <HistoryError roomId={roomId} />}
       {rows.length > 0 && (
         <FlashList
@@ -70,6 +73,7 @@ export function ChatMessageList({ roomId }: { roomId: string }) {
               <UnsentMessageRow roomId={roomId} message={item} />
             )
           }
+          onScroll={({ nativeEvent }) => trackScroll(nativeEvent)}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={chatScrolling}
         />
