@@ -1,142 +1,32 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildUser } from '../../../../test/builders';
-import { createEnvironment, type Environment } from '../../../../test/environment';
-import { dropResponse, failWith } from '../../../../test/fakeServer';
-import { buildConversation, buildMessage } from '../../../../test/messageBuilders';
+import type { Environment } from '../../../../test/environment';
+import { failWith } from '../../../../test/fakeServer';
+import { buildMessage } from '../../../../test/messageBuilders';
 import { pressButton } from '../../../../test/pressButton';
 import { getCurrentRoute, renderApp } from '../../../../test/renderApp';
-import type { Schema } from '../../../shared/api/schema';
+import {
+  conversation,
+  createThreadEnvironment,
+  getInput,
+  openThread,
+  peer,
+  readRoute,
+  sendRoute,
+  sendText,
+} from '../../../../test/threadEnvironment';
 
-const sendRoute = 'POST /conversations/{userId}/messages';
-const readRoute = 'PUT /conversations/{userId}/read';
-const peer = buildUser();
-const conversation = buildConversation(peer);
 let environment: Environment;
 
 const buildOwnMessage = (overrides = {}) =>
   buildMessage({ senderId: environment.account.id, ...overrides });
-const getInput = () => screen.getByLabelText('Message');
-
-async function openThread(messages: Schema<'Message'>[] = []) {
-  environment.server.on('GET /conversations/{userId}/messages', { items: messages });
-  await renderApp(environment, { route: `/messages/${peer.id}` });
-  await screen.findByText(messages[0]?.text ?? 'Say hello');
-}
-
-function acceptMessages() {
-  environment.server.on(sendRoute, ({ body }) => buildOwnMessage(body as object));
-}
-
-async function sendText(text: string) {
-  fireEvent.changeText(getInput(), text);
-  await pressButton('Send');
-}
 
 beforeEach(async () => {
-  environment = await createEnvironment();
-  environment.server.on(`GET /conversations/${peer.id}`, { peer, conversation });
-  environment.server.on(readRoute);
-});
-
-describe('sending', () => {
-  it('shows a message before the server answers', async () => {
-    environment.server.on(sendRoute, () => new Promise(() => undefined));
-    await openThread();
-
-    await sendText('I’ll bring the flag');
-
-    expect(await screen.findByText('I’ll bring the flag')).toBeOnTheScreen();
-    expect(screen.getByText('Sending')).toBeOnTheScreen();
-  });
-
-  it('disables Send while picked photos are being shrunk', async () => {
-    const { imagePicker, imageResizer } = environment.platform;
-    const image = { uri: 'file:///picked.jpg', width: 4000, height: 3000 };
-    let finishResize;
-    imagePicker.pickImages.mockResolvedValue([image]);
-    imageResizer.resizeImage.mockReturnValue(new Promise((resolve) => (finishResize = resolve)));
-    await openThread();
-    fireEvent.changeText(getInput(), 'Our view');
-
-    await pressButton('Attach photos');
-
-    expect(await screen.findByRole('button', { name: 'Send', disabled: true })).toBeOnTheScreen();
-    finishResize(image);
-    expect(await screen.findByRole('button', { name: 'Send', disabled: false })).toBeOnTheScreen();
-  });
-
-  it('sends the same id again on Retry after lost responses', async () => {
-    environment.server.on(sendRoute, dropResponse);
-    await openThread();
-    await sendText('Hello');
-    const retryButton = await screen.findByRole('button', { name: 'Retry' });
-    acceptMessages();
-
-    fireEvent.press(retryButton);
-
-    await screen.findByLabelText('Sent');
-    const bodies = environment.server
-      .getRequests(sendRoute)
-      .map(({ body }) => JSON.stringify(body));
-    expect(new Set(bodies).size).toBe(1);
-  });
-
-  it('returns a rejected message to the composer on Edit', async () => {
-    environment.server.on(sendRoute, failWith(403, 'recipientUnavailable'));
-    await openThread();
-    await sendText('Hello');
-    await screen.findByText('Not sent. You can’t message this member.');
-    fireEvent.changeText(getInput(), 'Anyone there?');
-
-    await pressButton('Edit');
-
-    expect(getInput()).toHaveDisplayValue('Hello\nAnyone there?');
-  });
-
-  it('sends each photo as a message, with the text on the last', async () => {
-    const image = { uri: 'file:///photo.jpg', width: 400, height: 300 };
-    environment.platform.imagePicker.pickImages.mockResolvedValue([image, image]);
-    acceptMessages();
-    await openThread();
-    await pressButton('Attach photos');
-    await screen.findByRole('button', { name: 'Remove photo 2' });
-
-    await sendText('Our seats');
-
-    await waitFor(() =>
-      expect(environment.server.getRequests(sendRoute)).toMatchObject([
-        { body: { text: '', imageId: expect.any(String) } },
-        { body: { text: 'Our seats', imageId: expect.any(String) } },
-      ]),
-    );
-  });
-
-  it.each([
-    [2000, '2,000 / 2,000', false],
-    [2001, '2,001 / 2,000', true],
-  ])('counts %d emoji as "%s"', async (emojiCount, expectedCounter, isRefused) => {
-    await openThread();
-
-    fireEvent.changeText(getInput(), '😀'.repeat(emojiCount));
-
-    expect(screen.getByText(expectedCounter)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Send', disabled: isRefused })).toBeOnTheScreen();
-  });
-
-  it('restores the draft after a restart', async () => {
-    await openThread();
-    fireEvent.changeText(getInput(), 'Half a thought');
-
-    screen.unmount();
-    await openThread();
-
-    expect(getInput()).toHaveDisplayValue('Half a thought');
-  });
+  environment = await createThreadEnvironment();
 });
 
 describe('long press', () => {
   it('copies the text', async () => {
-    await openThread([buildMessage({ senderId: peer.id, text: 'Gate 4' })]);
+    await openThread(environment, [buildMessage({ senderId: peer.id, text: 'Gate 4' })]);
 
     fireEvent(screen.getByText('Gate 4'), 'longPress');
     await pressButton('Copy');
@@ -146,7 +36,7 @@ describe('long press', () => {
   });
 
   it("offers no Edit for the peer's message", async () => {
-    await openThread([buildMessage({ senderId: peer.id, text: 'Gate 4' })]);
+    await openThread(environment, [buildMessage({ senderId: peer.id, text: 'Gate 4' })]);
 
     fireEvent(screen.getByText('Gate 4'), 'longPress');
 
@@ -155,7 +45,7 @@ describe('long press', () => {
   });
 
   it("reports the peer's message", async () => {
-    await openThread([buildMessage({ senderId: peer.id, text: 'Gate 4' })]);
+    await openThread(environment, [buildMessage({ senderId: peer.id, text: 'Gate 4' })]);
 
     fireEvent(screen.getByText('Gate 4'), 'longPress');
     await pressButton('Report');
@@ -165,7 +55,7 @@ describe('long press', () => {
 
   it('keeps the text of an edit that fails', async () => {
     environment.server.on('PATCH /messages/{id}', failWith(403, 'recipientUnavailable'));
-    await openThread([buildOwnMessage({ text: 'Gate 4' })]);
+    await openThread(environment, [buildOwnMessage({ text: 'Gate 4' })]);
     fireEvent(screen.getByText('Gate 4'), 'longPress');
     await pressButton('Edit');
     fireEvent.changeText(getInput(), 'Gate 5');
@@ -180,7 +70,7 @@ describe('long press', () => {
 describe('events', () => {
   it('removes the text of a deleted message', async () => {
     const message = buildMessage({ senderId: peer.id, text: 'Gate 4' });
-    await openThread([message]);
+    await openThread(environment, [message]);
 
     await environment.socket.emitEvent({
       type: 'message.changed',
@@ -193,7 +83,7 @@ describe('events', () => {
   });
 
   it('marks an incoming message read', async () => {
-    await openThread();
+    await openThread(environment);
 
     await environment.socket.emitEvent({
       type: 'message.changed',
@@ -209,7 +99,7 @@ describe('events', () => {
   });
 
   it('shows that the peer has read the latest message', async () => {
-    await openThread([buildOwnMessage()]);
+    await openThread(environment, [buildOwnMessage()]);
 
     await environment.socket.emitEvent({
       type: 'conversation.changed',
@@ -220,7 +110,7 @@ describe('events', () => {
   });
 
   it('shows the typing indicator until the message arrives', async () => {
-    await openThread();
+    await openThread(environment);
 
     await environment.socket.emitMessage({ type: 'conversation.typing', peerId: peer.id });
     expect(screen.getByText('typing…')).toBeOnTheScreen();
@@ -231,7 +121,7 @@ describe('events', () => {
   });
 
   it("removes a deleted peer's messages and the composer", async () => {
-    await openThread([buildMessage({ senderId: peer.id, text: 'Gate 4' })]);
+    await openThread(environment, [buildMessage({ senderId: peer.id, text: 'Gate 4' })]);
 
     await environment.socket.emitEvent({
       type: 'conversation.changed',
@@ -245,11 +135,11 @@ describe('events', () => {
 
 it('shows the saved thread after a restart with no network', async () => {
   const messages = [buildMessage({ senderId: peer.id, text: 'Gate 4' })];
-  await openThread(messages);
+  await openThread(environment, messages);
   screen.unmount();
   await environment.setOnline(false);
 
-  await openThread(messages);
+  await openThread(environment, messages);
 
   expect(screen.getByText("You're offline. Showing saved messages.")).toBeOnTheScreen();
 });
@@ -264,7 +154,7 @@ it('says that a hidden peer is unavailable', async () => {
 
 it('keeps a rejected message in a thread that has become unavailable', async () => {
   environment.server.on(sendRoute, failWith(403, 'recipientUnavailable'));
-  await openThread();
+  await openThread(environment);
   await sendText('Anyone there?');
   await screen.findByText(/^Not sent/);
   environment.server.on(`GET /conversations/${peer.id}`, failWith(404, 'notFound'));
@@ -277,7 +167,7 @@ it('keeps a rejected message in a thread that has become unavailable', async () 
 });
 
 it('opens the games lobby with the peer as opponent', async () => {
-  await openThread();
+  await openThread(environment);
 
   await pressButton('Challenge to a game');
 
