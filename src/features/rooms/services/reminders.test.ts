@@ -14,6 +14,7 @@ async function setUpReminders() {
   server.on('DELETE /rooms/{roomId}/reminder');
   await startServices();
   return {
+    platform,
     server,
     room: buildRoom({ state: 'scheduled', scheduledAt }),
     getScheduled: () => Array.from(platform.notifications.scheduled.values()),
@@ -46,6 +47,16 @@ it('restores the room when the server refuses the reminder', async () => {
   cacheRoom(room);
   await toggleReminder(room);
   expect(queryClient.getQueryData(roomCacheKeys.detail(room.id))).toEqual(room);
+});
+
+it('keeps a saved reminder when the device cannot schedule its notification', async () => {
+  const { room, platform } = await setUpReminders();
+  jest.spyOn(platform.notifications, 'schedule').mockRejectedValue(new Error('schedule failed'));
+  cacheRoom(room);
+  await toggleReminder(room);
+  expect(queryClient.getQueryData(roomCacheKeys.detail(room.id))).toMatchObject({
+    hasReminder: true,
+  });
 });
 
 it("replaces the local notifications with those of the server's reminders", async () => {

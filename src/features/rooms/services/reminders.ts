@@ -55,8 +55,7 @@ export function cancelAllReminders(): Promise<void> {
   });
 }
 
-async function addReminder(room: Room): Promise<void> {
-  await api.put('/rooms/{roomId}/reminder', { path: { roomId: room.id } });
+async function addNotification(room: Room): Promise<void> {
   if (await requestAlertPermission()) {
     await scheduleNotification(room);
     showToast(t('rooms:reminder.added'));
@@ -67,21 +66,27 @@ async function addReminder(room: Room): Promise<void> {
   }
 }
 
-async function removeReminder(room: Room): Promise<void> {
-  await api.delete('/rooms/{roomId}/reminder', { path: { roomId: room.id } });
-  await cancelNotification(room.id);
+function saveReminder(roomId: string, hasReminder: boolean): Promise<void> {
+  return hasReminder
+    ? api.put('/rooms/{roomId}/reminder', { path: { roomId } })
+    : api.delete('/rooms/{roomId}/reminder', { path: { roomId } });
 }
 
-/** Shows the new state at once, and restores the old one if the request fails. */
+/** Shows the new state at once, and restores the old one only if the request fails. */
 export async function toggleReminder(room: Room): Promise<void> {
   const showReminder = (hasReminder: boolean, reminderCount: number) =>
     updateCachedRoom(room.id, (cached) => ({ ...cached, hasReminder, reminderCount }));
 
-  showReminder(!room.hasReminder, room.reminderCount + (room.hasReminder ? -1 : 1));
+  const isAdding = !room.hasReminder;
+  showReminder(isAdding, room.reminderCount + (isAdding ? 1 : -1));
   try {
-    await enqueue(() => (room.hasReminder ? removeReminder(room) : addReminder(room)));
+    await enqueue(() => saveReminder(room.id, isAdding));
   } catch (error) {
     showReminder(room.hasReminder, room.reminderCount);
     showErrorToast(error);
+    return;
   }
+  await enqueue(() => (isAdding ? addNotification(room) : cancelNotification(room.id))).catch(
+    showErrorToast,
+  );
 }
