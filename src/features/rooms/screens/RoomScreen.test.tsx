@@ -60,6 +60,23 @@ it('shows the raised hand before the request is sent', async () => {
   expect(screen.getByRole('button', { name: 'Lower hand' })).toBeOnTheScreen();
 });
 
+it('says that the device is offline while it reconnects', async () => {
+  const { setOnline } = await openRoom(await createRoomEnvironment());
+  await setOnline(false);
+  expect(await screen.findByText("You're offline. Reconnecting…")).toBeOnTheScreen();
+});
+
+it.each([
+  ['listener', 0],
+  ['cohost', 1],
+])('shows a %s %i header buttons for a raised hand', async (ownRole, expected) => {
+  const listener = buildParticipant({ handRaised: true });
+  const { emitChange } = await openRoom(await createRoomEnvironment(ownRole), [listener]);
+  await emitChange({ handQueue: [listener.user.id] });
+  await screen.findByText('1 hand raised');
+  expect(screen.queryAllByRole('button', { name: 'Raised hands, 1 new' })).toHaveLength(expected);
+});
+
 describe('a denied microphone permission', () => {
   async function denyPermission(ownRole) {
     const environment = await createRoomEnvironment(ownRole);

@@ -30,6 +30,8 @@ function RoomList() {
   const { state, categoryId } = useRoomListStore();
   const { query, rooms } = useListedRooms({ state, categoryId });
   const { options: categories = [] } = useCategoryOptions();
+  // The empty and error states have a button of their own, which this one would cover.
+  const hasFloatingButton = rooms ? rooms.length > 0 : !query.isError;
   const openForm = () =>
     navigation.navigate('CreateRoom', { categoryId, isScheduled: state === 'scheduled' });
 
@@ -51,7 +53,7 @@ function RoomList() {
       />
       <PagedList
         key={`${state}/${categoryId ?? ''}`}
-        hasFloatingButton
+        hasFloatingButton={hasFloatingButton}
         query={query}
         items={rooms}
         keyExtractor={(room) => room.id}
@@ -66,7 +68,7 @@ function RoomList() {
           />
         }
       />
-      {rooms?.length !== 0 && <FloatingButton label={t('list.create')} onPress={openForm} />}
+      {hasFloatingButton && <FloatingButton label={t('list.create')} onPress={openForm} />}
     </>
   );
 }

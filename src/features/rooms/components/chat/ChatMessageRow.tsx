@@ -6,6 +6,7 @@ import { ErrorText } from '../../../../shared/components/forms/ErrorText';
 import { IconButton } from '../../../../shared/components/IconButton';
 import { Text } from '../../../../shared/components/Text';
 import { Avatar, type AvatarUser } from '../../../../shared/components/users/Avatar';
+import { UserProfileLink } from '../../../../shared/components/users/UserProfileLink';
 import { formatTime } from '../../../../shared/format/time';
 import { getDisplayName } from '../../../../shared/format/users';
 import { useAccount } from '../../../../shared/session/sessionStore';
@@ -28,7 +29,9 @@ function MessageLayout({ author, status, text, trailing, children }: MessageLayo
   const role = useParticipant(author.id)?.role;
   return (
     <View className="flex-row gap-2.5 py-2 pl-gutter pr-2">
-      <Avatar user={author} size={36} />
+      <UserProfileLink user={author} className="-m-1 self-start p-1">
+        <Avatar user={author} size={36} />
+      </UserProfileLink>
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <Text variant="metaStrong" color="textSecondary" numberOfLines={1} className="shrink">

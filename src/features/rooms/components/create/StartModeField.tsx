@@ -34,12 +34,10 @@ export function StartModeField({ control }: { control: Control<CreateRoomValues>
                 : 'border-transparent bg-cardBackground',
             )}
           >
-            <View className="mb-2 flex-row items-center gap-2.5">
-              <IconTile icon={icon} size={34} />
-              <Text variant="rowTitle" className="shrink">
-                {t(`create.${name}`)}
-              </Text>
-            </View>
+            <IconTile icon={icon} size={36} />
+            <Text variant="rowTitle" className="mt-2.5">
+              {t(`create.${name}`)}
+            </Text>
             <Text variant="meta" color="textSecondary">
               {t(`create.${name}Description`)}
             </Text>

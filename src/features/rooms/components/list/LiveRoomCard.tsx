@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Button } from '../../../../shared/components/Button';
 import { Card } from '../../../../shared/components/Card';
 import { IconLabel } from '../../../../shared/components/IconLabel';
@@ -18,11 +18,13 @@ export function LiveRoomCard({ room }: { room: Room }) {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center justify-between gap-3">
-        <Tag label={room.categoryName} />
-        <LiveTag />
-      </View>
-      <Text variant="heading">{title}</Text>
+      <Pressable role="button" onPress={() => openRoom(room)} className="gap-3 active:opacity-70">
+        <View className="flex-row items-center justify-between gap-3">
+          <Tag label={room.categoryName} />
+          <LiveTag />
+        </View>
+        <Text variant="heading">{title}</Text>
+      </Pressable>
       <View className="flex-row items-center gap-3">
         <AvatarStack users={speakers.length > 0 ? speakers : [room.host]} />
         <View className="flex-1 flex-row flex-wrap gap-x-3">

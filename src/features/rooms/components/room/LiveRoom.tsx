@@ -7,6 +7,7 @@ import { DetailHeader } from '../../../../shared/components/layout/DetailHeader'
 import { Screen } from '../../../../shared/components/layout/Screen';
 import { colors } from '../../../../shared/theme/tokens';
 import type { Room } from '../../types';
+import { HandQueueButton } from '../hands/HandQueueButton';
 import { FloatingReactions } from './FloatingReactions';
 import { RoomBackdrop } from './RoomBackdrop';
 import { RoomControls } from './RoomControls';
@@ -23,6 +24,7 @@ export function LiveRoom({ room }: { room: Room }) {
 
   const actions = (
     <>
+      <HandQueueButton roomId={room.id} />
       <RoomHeaderActions room={room} />
       <Button
         variant="destructive"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../shared/components/Button';
 import { Notice } from '../../../../shared/components/Notice';
+import { useIsOnline } from '../../../../shared/offline/useIsOnline';
 import { useServerCountdown } from '../../hooks/useServerCountdown';
 import { resumeAudioSession } from '../../services/audioSession';
 import { useRoomStore } from '../../store/roomStore';
@@ -17,10 +18,20 @@ function HostAwayNotice({ endsAt }: { endsAt: string }) {
 /** The most urgent condition of the room, if there is one. */
 export function RoomNotices({ room }: { room: Room }) {
   const { t } = useTranslation('rooms');
+  const isOnline = useIsOnline();
   const isReconnecting = useRoomStore((state) => state.connection === 'reconnecting');
   const isInterrupted = useRoomStore((state) => state.isInterrupted);
   const endsAt = useRoomStore((state) => state.roster.status.endsAt);
 
+  if (!isOnline) {
+    return (
+      <Notice
+        icon="cloud-offline-outline"
+        message={t('status.offline')}
+        className={noticeClassName}
+      />
+    );
+  }
   if (isReconnecting) {
     return <Notice icon="sync" message={t('status.reconnecting')} className={noticeClassName} />;
   }
