@@ -1,13 +1,10 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { useSearchText } from '../hooks/useSearchText';
 import { api } from './client';
-import { fieldLimits } from './fieldLimits';
 
 /** Finds users as `text` is typed. The previous results stay until the next ones arrive. */
 export function useUserSearch(text: string) {
-  const searchText = useDebouncedValue(
-    Array.from(text.trim()).slice(0, fieldLimits.searchQuery.max).join(''),
-  );
+  const searchText = useSearchText(text);
   return useQuery({
     queryKey: ['userSearch', searchText],
     queryFn: searchText

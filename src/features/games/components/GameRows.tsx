@@ -21,8 +21,8 @@ function OpponentLink({ game }: { game: Game }) {
   return (
     <UserProfileLink user={game.opponent.user} className="pr-1.5">
       <Avatar user={game.opponent.user} size={44} />
-      <View className="absolute -bottom-1.5 -right-1 rounded-tag bg-cardBackground p-0.5">
-        <GameArt type={game.type} size={22} />
+      <View className="absolute -bottom-2 -right-1  rounded-tag bg-cardBackground p-0.5">
+        <GameArt type={game.type} size={20} />
       </View>
     </UserProfileLink>
   );

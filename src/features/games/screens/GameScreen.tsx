@@ -4,9 +4,9 @@ import { Screen } from '../../../shared/components/layout/Screen';
 import { OfflineState } from '../../../shared/components/states/OfflineState';
 import { QueryView } from '../../../shared/components/states/QueryView';
 import {
+  AuthorSkeleton,
   Skeleton,
   SkeletonGroup,
-  UserListSkeleton,
 } from '../../../shared/components/states/Skeleton';
 import { UnavailableState } from '../../../shared/components/states/UnavailableState';
 import type { ScreenProps } from '../../../shared/navigation/types';
@@ -21,13 +21,11 @@ import { ShootoutGame } from '../shootout/ShootoutGame';
 
 function GameSkeleton() {
   return (
-    <View className="gap-3">
-      <UserListSkeleton count={1} />
-      <SkeletonGroup>
-        <Skeleton className="aspect-square rounded-card" />
-      </SkeletonGroup>
-      <UserListSkeleton count={1} />
-    </View>
+    <SkeletonGroup className="pt-2.5">
+      <AuthorSkeleton />
+      <Skeleton className="aspect-square rounded-card" />
+      <AuthorSkeleton />
+    </SkeletonGroup>
   );
 }
 

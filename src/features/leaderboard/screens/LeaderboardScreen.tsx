@@ -11,9 +11,9 @@ import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { showSheet } from '../../../shared/components/sheet/sheetStore';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
 import {
+  AuthorSkeleton,
   Skeleton,
   SkeletonGroup,
-  UserListSkeleton,
 } from '../../../shared/components/states/Skeleton';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { BreakdownSheet } from '../components/BreakdownSheet';
@@ -25,14 +25,16 @@ import { useLeaderboard } from '../hooks/useLeaderboard';
 const periods = ['week', 'allTime'] as const;
 
 const skeleton = (
-  <View className="gap-5">
-    <SkeletonGroup className="flex-row items-end pt-8">
+  <SkeletonGroup>
+    <View className="flex-row items-end gap-3 pb-2 pt-8">
       <Skeleton className="h-36 flex-1 rounded-card" />
       <Skeleton className="h-48 flex-1 rounded-card" />
       <Skeleton className="h-28 flex-1 rounded-card" />
-    </SkeletonGroup>
-    <UserListSkeleton count={6} />
-  </View>
+    </View>
+    {Array.from({ length: 5 }, (_, index) => (
+      <AuthorSkeleton key={index} />
+    ))}
+  </SkeletonGroup>
 );
 
 export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>) {

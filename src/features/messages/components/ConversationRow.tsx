@@ -37,8 +37,8 @@ export const ConversationRow = memo(function ConversationRow({
     >
       <Avatar user={peer} size={48} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="rowTitle" numberOfLines={1} className="flex-1">
+        <View className="flex-row items-center justify-between gap-2">
+          <Text variant="rowTitle" numberOfLines={1} className="shrink">
             {name}
           </Text>
           <Text
@@ -50,10 +50,10 @@ export const ConversationRow = memo(function ConversationRow({
         </View>
         <View className="flex-row items-center gap-1.5">
           {preview.icon && <Icon name={preview.icon} size={16} color={preview.color} />}
-          <Text variant="bodySmall" color={preview.color} numberOfLines={1} className="flex-1">
+          <Text variant="bodySmall" color={preview.color} numberOfLines={1} className="shrink">
             {preview.text}
           </Text>
-          <CountBadge count={unreadCount} />
+          <CountBadge count={unreadCount} className="ml-auto" />
         </View>
       </View>
     </Card>

@@ -1,29 +1,16 @@
 import { t } from 'i18next';
 import { getPlatform } from '../../../platform/platform';
 import type { Schema } from '../../../shared/api/schema';
-import { confirmAction } from '../../../shared/components/sheet/confirmAction';
+import { confirmDeletion } from '../../../shared/components/sheet/confirmDeletion';
 import { type MenuItem, showMenu } from '../../../shared/components/sheet/showMenu';
 import { Text } from '../../../shared/components/Text';
 import { copyText } from '../../../shared/sharing/copyText';
-import { showErrorToast } from '../../../shared/components/toast/toastStore';
 import { confirmDiscardWrite } from '../../../shared/offline/confirmDiscardWrite';
 import { createReportItem } from '../../safety/components/createReportItem';
 import { startMessageEdit } from '../store/messageDraft';
 import { applyMessage } from '../services/messageCache';
 import { deleteMessage } from '../services/messagesApi';
 import type { QueuedMessage } from '../services/sendMessageWrite';
-
-async function confirmDeletion(peerId: string, messageId: string): Promise<void> {
-  const isConfirmed = await confirmAction({
-    title: t('messages:message.deleteTitle'),
-    message: t('messages:message.deleteMessage'),
-    confirmLabel: t('common:actions.delete'),
-    isDestructive: true,
-  });
-  if (isConfirmed) {
-    applyMessage(peerId, await deleteMessage(messageId));
-  }
-}
 
 function showMessageMenu(text: string, items: MenuItem[]): void {
   getPlatform().haptics.playEffect('selection');
@@ -60,7 +47,11 @@ export function showSentMessageMenu(message: Schema<'Message'>, peer: Schema<'Us
     label: t('common:actions.delete'),
     icon: 'trash-outline',
     isDestructive: true,
-    onPress: () => void confirmDeletion(peer.id, message.id).catch(showErrorToast),
+    onPress: () =>
+      confirmDeletion(
+        { title: t('messages:message.deleteTitle'), message: t('messages:message.deleteMessage') },
+        async () => applyMessage(peer.id, await deleteMessage(message.id)),
+      ),
   };
   showMessageMenu(message.text, peer.isDeleted ? [deleteItem] : [editItem, deleteItem]);
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../shared/components/Icon';
+import { toSingleLine } from '../../../shared/format/text';
 import type { ColorName } from '../../../shared/theme/tokens';
 import { useIsPeerTyping } from '../store/typingStore';
 import { useMessageDraft } from '../store/messageDraft';
@@ -23,7 +24,7 @@ export function useConversationPreview({
   const queuedMessages = useQueuedMessages(peer.id);
   const { draft } = useMessageDraft(peer.id);
   const lastQueuedMessage = queuedMessages.at(-1);
-  const describe = (text: string) => text.trim().replace(/\s+/g, ' ') || t('preview.photo');
+  const describe = (text: string) => toSingleLine(text) || t('preview.photo');
 
   if (isPeerTyping) {
     return { text: t('thread.typing'), color: 'primary' };

@@ -35,8 +35,8 @@ export function ModerationActionRow({ action, isUserHidden = false }: Moderation
     <View accessible className="flex-row items-center gap-3">
       <IconTile {...tiles[action.type]} size={40} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-baseline gap-2">
-          <Text variant="bodyStrong" numberOfLines={isUserHidden ? 2 : 1} className="flex-1">
+        <View className="flex-row items-baseline justify-between gap-2">
+          <Text variant="bodyStrong" numberOfLines={isUserHidden ? 2 : 1} className="shrink">
             {isUserHidden ? outcome : getDisplayName(action.user)}
           </Text>
           <Text variant="meta">{formatRelativeTime(action.createdAt)}</Text>

@@ -16,15 +16,15 @@ export function ContactButtons({ user, isFriend }: ContactButtonsProps) {
   const navigation = useNavigation();
 
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center gap-2.5">
-      <View className="grow">
+    <View className="min-h-11 flex-row items-center gap-2.5">
+      <View className="shrink grow">
         <FriendshipButton user={user} />
       </View>
-      <View className="grow">
+      <View className="shrink grow">
         <Button
           variant={isFriend ? 'primary' : 'secondary'}
           size="small"
-          icon="chatbubble-outline"
+          icon={isFriend ? undefined : 'chatbubble-outline'}
           label={t('actions.message')}
           onPress={() => navigation.navigate('Conversation', { userId: user.id })}
         />

@@ -21,7 +21,7 @@ function StatTile({ icon, value, caption, label = `${value} ${caption}`, onPress
       isPadded={false}
       accessibilityLabel={label}
       onPress={onPress}
-      className="flex-1 px-3 py-2.5"
+      className="flex-1 py-2.5 pl-3 pr-1"
     >
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={16} color="primary" />

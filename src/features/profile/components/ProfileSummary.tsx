@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Schema } from '../../../shared/api/schema';
 import { Text } from '../../../shared/components/Text';
 import { Avatar } from '../../../shared/components/users/Avatar';
+import { isolateDirection } from '../../../shared/format/textDirection';
 import { ModerationQueueLink } from '../../moderation/components/ModerationQueueLink';
 import { RankCard } from '../../ranks/components/RankCard';
 import { ContactButtons } from './ContactButtons';
@@ -31,7 +32,7 @@ export function ProfileSummary({ profile, isOwn, onShowFriends }: ProfileSummary
         <Text variant="bodySmall" color="textTertiary" className="text-center">
           {mood ? `@${user.username} · ` : `@${user.username}`}
           <Text variant="bodySmall" color="textSecondary">
-            {mood}
+            {isolateDirection(mood)}
           </Text>
         </Text>
       </View>
