@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from './support/buttons';
 import { expect, type Member, openLink, openTab, test as base } from './support/fixtures';
 import {
   arrangeGame,
   buildGrid,
   buildKicks,
   buildSide,
-  makeFriends,
   moveChecker,
-  pressButton,
   startGame,
 } from './support/games';
+import { makeFriends } from './support/social';
 
 const test = base.extend<{ friends: [Member, Member] }>({
   friends: async ({ createMember }, use) => {

@@ -1,14 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { getMicrophoneRequestCount, isCapturing } from './support/audioProbe';
+import { getButton } from './support/buttons';
 import { expect, openLink, openTab } from './support/fixtures';
-import {
-  createRoom,
-  createUniqueTitle,
-  getButton,
-  runHostTool,
-  speakerOptions,
-  test,
-} from './support/rooms';
+import { createRoom, createUniqueTitle, runHostTool, speakerOptions, test } from './support/rooms';
 import { createUser } from './support/users';
 
 test('acceptance 7: a listener raises a hand, is promoted and is asked for the microphone', async ({

@@ -4,8 +4,9 @@ import {
   getMicrophoneRequestCount,
   isCapturing,
 } from './support/audioProbe';
+import { getButton } from './support/buttons';
 import { expect } from './support/fixtures';
-import { getButton, runHostTool, test, unmute } from './support/rooms';
+import { runHostTool, test, unmute } from './support/rooms';
 
 test('a listener hears the host until the host mutes, and never opens the microphone', async ({
   liveRoom: { host, listener },

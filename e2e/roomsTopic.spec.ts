@@ -1,7 +1,8 @@
 import { expectSpeech } from './support/audioProbe';
+import { getButton } from './support/buttons';
 import { expect } from './support/fixtures';
 import { createTopic } from './support/forum';
-import { getButton, speakerOptions, test, unmute } from './support/rooms';
+import { speakerOptions, test, unmute } from './support/rooms';
 import { createUser } from './support/users';
 
 test('a member joins a room from its topic and replies while audio keeps arriving', async ({

@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from './support/buttons';
 import { expect, openLink, openTab, test } from './support/fixtures';
 import { createReply, createTopic } from './support/forum';
 import { getThreadRoute, postMessage, sendMessage } from './support/messages';
-import {
-  createReport,
-  decideReport,
-  getModerator,
-  openDeleteAccount,
-  pressButton,
-} from './support/safety';
+import { createReport, decideReport, getModerator, openDeleteAccount } from './support/safety';
 import { enterCode, signIn } from './support/signIn';
 import { createUser, getSmsCode } from './support/users';
 

@@ -1,3 +1,4 @@
+import { pressButton } from '../support/buttons';
 import { captureScreen } from '../support/captureScreen';
 import { expect, type Member, openLink, test as base } from '../support/fixtures';
 import {
@@ -5,14 +6,13 @@ import {
   buildGrid,
   buildKicks,
   buildSide,
-  makeFriends,
   moveChecker,
-  pressButton,
   pressPoint,
   sendChallenge,
   sendMove,
   startGame,
 } from '../support/games';
+import { makeFriends } from '../support/social';
 import { type ApiUser, createUser, getDemoUser } from '../support/users';
 
 const test = base.extend<{ players: [Member, ApiUser] }>({

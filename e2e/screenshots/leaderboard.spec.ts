@@ -1,3 +1,4 @@
+import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openLink, test } from '../support/fixtures';
 import { getDemoUser } from '../support/users';
@@ -25,12 +26,13 @@ test('the start of a week', async ({ member: { page, api } }) => {
   await page.route('**/leaderboard?period=week', (route) =>
     route.fulfill({ json: { ...leaderboard, entries: [] } }),
   );
-  await page.route('**/leaderboard?period=allTime', () => undefined);
 
   await openLink(page, '/leaderboard');
   await expect(page.getByText('A fresh week')).toBeVisible();
   await captureScreen(page, 'leaderboard-empty');
-
-  await page.getByRole('tab', { name: 'All time' }).click();
-  await captureScreen(page, 'leaderboard-loading');
 });
+
+test('query states of leaderboard', ({ member }) =>
+  captureQueryStates(member, 'leaderboard', /^\/leaderboard$/, () =>
+    openLink(member.page, '/leaderboard'),
+  ));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openLink, openTab, test } from '../support/fixtures';
 import {
@@ -137,3 +138,24 @@ test('loading and failure', async ({ member: { page } }) => {
   await expect(getMessageInput(page)).toBeVisible();
   await captureScreen(page, 'messages-thread-loading');
 });
+
+test('right-to-left text and emoji', async ({ openApp }) => {
+  const [maya, noor] = await Promise.all([createUser('Maya Okafor'), createUser('نور حداد')]);
+  await postMessage(noor, maya, 'عندي تذكرتان لمباراة السبت. هل تأتين معنا إلى الملعب؟');
+  await postMessage(maya, noor, '⚽🔥🙌');
+  await postMessage(maya, noor, 'G'.padEnd(90, 'O') + 'AL');
+  await postMessage(noor, maya, 'نلتقي عند Gate 4 الساعة 11:30!');
+  const { page } = await openApp(maya);
+  await openTab(page, 'Messages');
+  await expect(page.getByText(/Gate 4/)).toBeVisible();
+  await captureScreen(page, 'messages-list-right-to-left');
+
+  await page.getByText(/Gate 4/).click();
+  await expect(page.getByText('⚽🔥🙌')).toBeVisible();
+  await captureScreen(page, 'messages-thread-right-to-left');
+});
+
+test('query states of messages-peer', ({ member }) =>
+  captureQueryStates(member, 'messages-peer', /^\/conversations\/[\da-f-]{36}$/, () =>
+    openLink(member.page, `/messages/${randomUUID()}`),
+  ));

@@ -1,7 +1,9 @@
+import { pressButton } from '../support/buttons';
+import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openLink, test } from '../support/fixtures';
 import { createReply, createTopic } from '../support/forum';
-import { createReport, decideReport, getModerator, pressButton } from '../support/safety';
+import { createReport, decideReport, getModerator } from '../support/safety';
 import { createPost } from '../support/social';
 import { createUser } from '../support/users';
 
@@ -140,3 +142,17 @@ test('a member follows a link to the queue', async ({ createMember }) => {
   await expect(page.getByText('For moderators only')).toBeVisible();
   await captureScreen(page, 'moderation-restricted');
 });
+
+for (const [name, button, pathPattern] of [
+  ['moderation-report', /You know nothing/, /^\/moderation\/reports\/./],
+  ['moderation-suspensions', 'Suspensions', /^\/moderation\/suspensions$/],
+  ['moderation-audit-log', 'Audit log', /^\/moderation\/actions$/],
+] as const) {
+  test(`query states of ${name}`, async ({ openApp }) => {
+    const moderator = await openApp(await getModerator(), { route: '/moderation' });
+    await expect(moderator.page.getByText(/^You know nothing/)).toBeVisible();
+    await captureQueryStates(moderator, name, pathPattern, () =>
+      pressButton(moderator.page, button),
+    );
+  });
+}

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openLink, openTab, test } from '../support/fixtures';
 import { createUser, getDemoUser } from '../support/users';
@@ -89,6 +90,19 @@ test('a stranger with the longest names', async ({ member: { page } }) => {
   await captureScreen(page, 'profile-stranger');
 });
 
+test('right-to-left text', async ({ member: { page } }) => {
+  const { api, user } = await createUser();
+  const body = {
+    displayName: 'نور حداد',
+    mood: 'متوترة قبل الديربي! 😬',
+    about: 'أشجع الفريق منذ 2009، ولا أغيب عن أي مباراة على أرضنا.',
+  };
+  await api.put('/me/profile', { body });
+  await openLink(page, `/users/${user.id}`);
+  await page.getByRole('tab', { name: 'About' }).click();
+  await captureScreen(page, 'profile-right-to-left');
+});
+
 test('loading, failed and unavailable', async ({ member: { page }, expectedErrors }) => {
   expectedErrors.push(/status of 500/);
   const [slow, failing] = [await createUser(), await createUser()];
@@ -108,3 +122,10 @@ test('loading, failed and unavailable', async ({ member: { page }, expectedError
   await expect(page.getByText('Profile not available')).toBeVisible();
   await captureScreen(page, 'profile-unavailable');
 });
+
+test('query states of profile-visitors', ({ member }) =>
+  captureQueryStates(member, 'profile-visitors', /^\/me\/visits$/, async () => {
+    await openOwnProfile(member.page);
+    await expect(member.page.getByText('Nothing here yet')).toBeVisible();
+    await member.page.getByRole('button', { name: 'Visitors' }).click();
+  }));

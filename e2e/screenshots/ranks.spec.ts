@@ -1,3 +1,4 @@
+import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openLink, test } from '../support/fixtures';
 import { getDemoUser } from '../support/users';
@@ -29,3 +30,17 @@ test('a new user', async ({ member: { page } }) => {
   await expect(page.getByText('Still to win')).toBeVisible();
   await captureScreen(page, 'ranks-trophies-locked');
 });
+
+test('query states of ranks', ({ member }) =>
+  captureQueryStates(member, 'ranks', /^\/rank-rules$/, () => openLink(member.page, '/ranks')));
+
+test('query states of ranks-trophies', ({ member }) =>
+  captureQueryStates(member, 'ranks-trophies', /\/trophies$/, () =>
+    openLink(member.page, '/trophies'),
+  ));
+
+test('query states of ranks-history', ({ member }) =>
+  captureQueryStates(member, 'ranks-history', /\/point-entries$/, async () => {
+    await openLink(member.page, '/ranks');
+    await member.page.getByRole('tab', { name: 'My points' }).click();
+  }));

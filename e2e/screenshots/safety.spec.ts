@@ -1,7 +1,9 @@
+import { pressButton } from '../support/buttons';
+import { captureQueryStates } from '../support/captureQueryStates';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openLink, test } from '../support/fixtures';
 import { createTopic } from '../support/forum';
-import { openDeleteAccount, pressButton } from '../support/safety';
+import { openDeleteAccount } from '../support/safety';
 import { enterCode, getWrongCode } from '../support/signIn';
 import { createUser, getDemoUser, getSmsCode } from '../support/users';
 
@@ -14,6 +16,8 @@ test('report sheet', async ({ createMember }) => {
   await page.getByRole('radio', { name: 'Spam' }).click();
   await captureScreen(page, 'safety-report');
 
+  // A sheet that no longer fits after a resize keeps its position, so it grows at the small size.
+  await page.setViewportSize({ width: 360, height: 640 });
   await context.setOffline(true);
   await page.getByRole('textbox', { name: 'Note' }).fill('Posted in every category');
   await pressButton(page, 'Send report');
@@ -62,3 +66,8 @@ test('account deletion', async ({ member: { page, user } }) => {
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
   await captureScreen(page, 'safety-deleted');
 });
+
+test('query states of safety-blocked', ({ member }) =>
+  captureQueryStates(member, 'safety-blocked', /^\/blocks$/, () =>
+    openLink(member.page, '/blocked-users'),
+  ));

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Schema } from '../../src/shared/api/schema';
 import { sendRequest } from './apiClient';
+import { pressButton } from './buttons';
 import type { ApiUser } from './users';
 
 /** See server/dev/game_routes.go. Seat 0 is the challenger. */
@@ -10,11 +11,6 @@ interface Arrangement {
   timeoutCounts?: [number, number];
   hasHadTurn?: [boolean, boolean];
   secondsLeft?: number;
-}
-
-export async function makeFriends(first: ApiUser, second: ApiUser): Promise<void> {
-  await first.api.put('/friend-requests/{userId}', { path: { userId: second.user.id } });
-  await second.api.put('/friends/{userId}', { path: { userId: first.user.id } });
 }
 
 export async function sendChallenge(
@@ -76,10 +72,6 @@ export function buildKicks(outcomes: string) {
     dive: outcome === 'S' ? 'left' : 'right',
   }));
   return { kicks, firstShooterSeat: 0 };
-}
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 export function pressPoint(page: Page, point: number): Promise<void> {

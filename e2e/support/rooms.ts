@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { Schema } from '../../src/shared/api/schema';
 import { installAudioProbe } from './audioProbe';
+import { getButton } from './buttons';
 import { test as base, type Member } from './fixtures';
 import { createUser, type ApiUser } from './users';
 
@@ -17,10 +18,6 @@ export async function createRoom(host: ApiUser, fields: Partial<Schema<'CreateRo
   const title = createUniqueTitle('Half-time');
   const body = { id: randomUUID(), title, categoryId: categories[0].id, ...fields };
   return host.api.post('/rooms', { body });
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function runHostTool(page: Page, displayName: string, tool: string): Promise<void> {

@@ -1,14 +1,11 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { Schema } from '../../src/shared/api/schema';
+import { pressButton } from './buttons';
 import { openTab } from './fixtures';
 import { type ApiUser, getDemoUser } from './users';
 
 export const getModerator = () => getDemoUser('ines_d');
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Reports through the API, as harassment by default. Returns the report's id. */
 export async function createReport(
