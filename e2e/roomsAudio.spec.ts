@@ -1,12 +1,20 @@
+import type { Page } from '@playwright/test';
 import {
   expectSilence,
   expectSpeech,
   getMicrophoneRequestCount,
+  installAudioProbe,
   isCapturing,
+  setSpeechEnabled,
 } from './support/audioProbe';
 import { getButton } from './support/buttons';
 import { expect } from './support/fixtures';
-import { runHostTool, test, unmute } from './support/rooms';
+import { installOpusFrameProbe, listOpusFrames } from './support/opusFrameProbe';
+import { createRoom, runHostTool, speakerOptions, test, unmute } from './support/rooms';
+import { createUser } from './support/users';
+
+/** -50 dBov. */
+const minAudibleLevel = 0.003;
 
 test('a listener hears the host until the host mutes, and never opens the microphone', async ({
   liveRoom: { host, listener },
@@ -19,6 +27,39 @@ test('a listener hears the host until the host mutes, and never opens the microp
   await expectSilence(listener.page);
   expect(await isCapturing(host.page)).toBe(false);
   expect(await getMicrophoneRequestCount(listener.page)).toBe(0);
+});
+
+test('speech that follows silence reaches a listener from its first frame', async ({
+  openApp,
+  createMember,
+}) => {
+  const hostUser = await createUser('Maya Okafor');
+  const { id: roomId } = await createRoom(hostUser);
+  const createOptions = (direction: 'sendonly' | 'recvonly') => ({
+    ...speakerOptions,
+    route: `/rooms/${roomId}`,
+    beforeLoad: (page: Page) =>
+      Promise.all([installAudioProbe(page), installOpusFrameProbe(page, direction)]),
+  });
+  const host = await openApp(hostUser, createOptions('sendonly'));
+  const listener = await createMember('Leo Brandt', createOptions('recvonly'));
+  await unmute(host.page);
+  await expectSpeech(listener.page);
+  const firstFrameIndex = (await listOpusFrames(host.page)).length;
+
+  for (const isSpeaking of [false, true, false, true, false]) {
+    await setSpeechEnabled(host.page, isSpeaking);
+    await (isSpeaking ? expectSpeech : expectSilence)(listener.page);
+  }
+
+  const sentFrames = (await listOpusFrames(host.page)).slice(firstFrameIndex);
+  const receivedPayloads = (await listOpusFrames(listener.page)).map(({ payload }) => payload);
+  const droppedFrames = sentFrames.filter(({ payload }) => !receivedPayloads.includes(payload));
+  const audibleFrames = sentFrames.filter(({ audioLevel }) => audioLevel >= minAudibleLevel);
+  expect(audibleFrames, 'the frames with speech').not.toEqual([]);
+  expect(droppedFrames, 'the frames that the relay dropped as silence').not.toEqual([]);
+  expect(droppedFrames.filter((frame) => audibleFrames.includes(frame))).toEqual([]);
+  await host.api.post('/rooms/{roomId}/end', { path: { roomId } });
 });
 
 test('the host hears an invited speaker until the host mutes them', async ({

@@ -38,6 +38,14 @@ export function isCapturing(page: Page): Promise<boolean> {
   return page.evaluate(() => window.audioProbe.streams.some((stream) => stream.active));
 }
 
+/** Replaces the captured speech with silence, or restores it. The microphone stays open. */
+export function setSpeechEnabled(page: Page, isEnabled: boolean): Promise<void> {
+  return page.evaluate((value) => {
+    const tracks = window.audioProbe.streams.flatMap((stream) => stream.getTracks());
+    tracks.forEach((track) => (track.enabled = value));
+  }, isEnabled);
+}
+
 /** Returns the audio energy that the page receives during one sample, over all tracks. */
 function measureReceivedEnergy(page: Page): Promise<number> {
   return page.evaluate(async (durationMs) => {
