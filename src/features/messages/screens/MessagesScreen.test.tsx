@@ -3,6 +3,7 @@ import { buildImage, buildUser } from '../../../../test/builders';
 import { createEnvironment, type Environment } from '../../../../test/environment';
 import { buildConversation, buildMessage } from '../../../../test/messageBuilders';
 import { getCurrentRoute, navigateTo, renderApp } from '../../../../test/renderApp';
+import { sendText } from '../../../../test/threadEnvironment';
 import type { Schema } from '../../../shared/api/schema';
 import { enqueueWrite } from '../../../shared/offline/writeQueue';
 import { sendMessageWrite } from '../services/sendMessageWrite';
@@ -92,4 +93,17 @@ it('stops suggesting a user when the friendship ends', async () => {
   await environment.socket.emitEvent({ type: 'friendship.changed', friendship });
 
   expect(await screen.findByText('Who’s it for?')).toBeOnTheScreen();
+});
+
+it('queues a first message to a friend who is picked offline', async () => {
+  environment.server.on(`GET /users/${environment.account.id}/friends`, { items: [noor] });
+  await openList([]);
+  fireEvent.press(await screen.findByRole('button', { name: 'New message' }));
+  const friendRow = await screen.findByRole('button', { name: /^Noor Haddad/ });
+  await environment.setOnline(false);
+  fireEvent.press(friendRow);
+
+  await sendText('Still on for Saturday?');
+
+  expect(await screen.findByText('Sends when you’re online')).toBeOnTheScreen();
 });

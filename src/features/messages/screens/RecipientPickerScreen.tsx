@@ -7,12 +7,16 @@ import { Screen } from '../../../shared/components/layout/Screen';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { SuggestedPeers } from '../components/SuggestedPeers';
 import { UserSearchResults } from '../components/UserSearchResults';
+import { cachePeer } from '../services/messageCache';
 
 export function RecipientPickerScreen({ navigation }: ScreenProps<'RecipientPicker'>) {
   const { t } = useTranslation('messages');
   const [text, setText] = useState('');
-  const openThread = (user: Schema<'UserSummary'>) =>
+
+  function openThread(user: Schema<'UserSummary'>) {
+    cachePeer(user);
     navigation.replace('Conversation', { userId: user.id });
+  }
 
   return (
     <Screen header={<DetailHeader title={t('newMessage')} />}>

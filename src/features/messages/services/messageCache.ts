@@ -27,6 +27,14 @@ export function findCachedConversation(peerId: string): Conversation | undefined
     .find((conversation) => conversation.peer.id === peerId);
 }
 
+/** Lets a thread that was never loaded show its composer offline. The entry is stale at once. */
+export function cachePeer(peer: Schema<'UserSummary'>): void {
+  const queryKey = messageCacheKeys.thread(peer.id);
+  if (!queryClient.getQueryData(queryKey) && !findCachedConversation(peer.id)) {
+    queryClient.setQueryData<Schema<'Thread'>>(queryKey, { peer }, { updatedAt: 0 });
+  }
+}
+
 /** A message that is older than the newest page belongs to a page that is loaded on scroll. */
 function insertIntoNewestPage(page: MessagePage, message: Message): MessagePage {
   const oldestSequenceNumber = page.items.at(-1)?.sequenceNumber ?? 0;

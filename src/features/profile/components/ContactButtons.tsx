@@ -5,6 +5,7 @@ import type { Schema } from '../../../shared/api/schema';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { FriendshipButton } from '../../friends/components/FriendshipButton';
+import { cachePeer } from '../../messages/services/messageCache';
 
 interface ContactButtonsProps {
   user: Schema<'UserSummary'>;
@@ -14,6 +15,11 @@ interface ContactButtonsProps {
 export function ContactButtons({ user, isFriend }: ContactButtonsProps) {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
+
+  function openThread() {
+    cachePeer(user);
+    navigation.navigate('Conversation', { userId: user.id });
+  }
 
   return (
     <View className="min-h-11 flex-row items-center gap-2.5">
@@ -26,7 +32,7 @@ export function ContactButtons({ user, isFriend }: ContactButtonsProps) {
           size="small"
           icon={isFriend ? undefined : 'chatbubble-outline'}
           label={t('actions.message')}
-          onPress={() => navigation.navigate('Conversation', { userId: user.id })}
+          onPress={openThread}
         />
       </View>
       {isFriend && (
