@@ -65,7 +65,7 @@ var matchThread = demoTopic{
 		{109, "tom_v", "YESSSSSSSS", 0, noQuote},
 		{109, "kai_b", "OKOROOOOOOO", 0, noQuote},
 		{109, "sam_r", "2-1!!!!! 94TH MINUTE", 0, noQuote},
-		{109, "zoe_h", "I CAN'T BREATHE", 0, noQuote},
+		{109, "zoe_h", "MY HEART CAN'T TAKE THIS", 0, noQuote},
 		{109, "dan_c", "FROM A CORNER. I take it all back. Forty years. We have scored from a corner.", 11, noQuote},
 		{109, "joe_p", "asdfghjkl", 0, noQuote},
 		{109, "ilker_9", "HARBOUR HARBOUR HARBOUR", 0, noQuote},
