@@ -66,6 +66,15 @@ func (s *Service) signIn(ctx context.Context, tx *database.Tx, phone string, res
 			return nil, err
 		}
 	}
+	// The first attempt may have been refused, or its session revoked since.
+	hasSession, err := database.QueryValue[bool](ctx, tx, `SELECT EXISTS (SELECT FROM sessions WHERE id = $1)`, result.codeID)
+	if err != nil {
+		return nil, err
+	}
+	if !hasSession {
+		result.refusal = apierror.BadRequest(api.ErrorCodeCodeExpired, "the code has been used")
+		return nil, nil
+	}
 	session, err := s.describeSession(ctx, tx, result.codeID, userID)
 	return &session, err
 }

@@ -52,7 +52,7 @@ func incrementDailyTotal(ctx context.Context, tx *database.Tx, limit int) (bool,
 	return result.RowsAffected() > 0, err
 }
 
-// deleteUnsentCode gives back the number's allowance and the day's.
+// deleteUnsentCode restores the number's allowance and the day's.
 func deleteUnsentCode(ctx context.Context, q database.Querier, codeID uuid.UUID) error {
 	_, err := q.Exec(ctx, `
 		WITH deleted AS (DELETE FROM sms_codes WHERE id = $1 RETURNING created_at)

@@ -100,6 +100,18 @@ func TestRepeatedVerificationReturnsSameSession(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
+func TestRepeatedVerificationIsRefusedAfterSignOut(t *testing.T) {
+	f := startFixture(t)
+	request := api.VerifyCodeRequest{Phone: phone, Code: f.receiveCode(api.CodePurposeSignIn), RequestID: new(uuid.New())}
+	device := f.CreateAnonymousClient()
+	device.API.Token = testserver.Decode[api.Session](f.client.Post("/auth/verify", request)).Token
+	device.Post("/auth/sign-out", nil).RequireSuccess()
+
+	response := f.client.Post("/auth/verify", request)
+
+	response.RequireError(http.StatusBadRequest, api.ErrorCodeCodeExpired)
+}
+
 func TestRepeatedWrongCodeCostsNoExtraAttempt(t *testing.T) {
 	f := startFixture(t)
 	request := api.VerifyCodeRequest{Phone: phone, Code: getWrongCode(f.receiveCode(api.CodePurposeSignIn)), RequestID: new(uuid.New())}

@@ -112,7 +112,7 @@ func flagRepliesRemoved(ctx context.Context, tx *database.Tx, condition string, 
 		`UPDATE replies SET removed = true, body = '', upvotes = 0 WHERE NOT removed AND `+condition+` RETURNING id, author_id`, id)
 }
 
-// revokeCredit takes back what the posts earned their authors: post counts, points and upvotes.
+// revokeCredit reverses what the posts earned their authors: post counts, points and upvotes.
 func revokeCredit(ctx context.Context, tx *database.Tx, kind postKind, posts ...removedPost) error {
 	if len(posts) == 0 {
 		return nil

@@ -46,7 +46,7 @@ func RecountScores(ctx context.Context, tx *database.Tx) error {
 	return mergeHistogram(ctx, tx)
 }
 
-// lockScores waits for the transactions that have changed a score and holds off the others, so that
+// lockScores waits for the transactions that have changed a score and blocks the others, so that
 // a credit that is given or withdrawn during a recount is counted once. Reads continue.
 func lockScores(ctx context.Context, tx *database.Tx) error {
 	_, err := tx.Exec(ctx, `LOCK TABLE popularity_scores IN SHARE ROW EXCLUSIVE MODE`)

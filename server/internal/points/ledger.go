@@ -71,13 +71,13 @@ func Award(tx *database.Tx, entry Entry) {
 	addToTotal(tx, entry.UserID, entry.Amount)
 }
 
-// ReverseSources takes back everything that the sources earned, upvotes included. A repeat takes
+// ReverseSources reverses everything that the sources earned, upvotes included. A repeat does
 // nothing.
 func ReverseSources(ctx context.Context, tx *database.Tx, sourceType SourceType, sourceIDs ...uuid.UUID) error {
 	return reverseEntries(ctx, tx, `source_type = $2 AND source_id = ANY($3)`, sourceType, sourceIDs)
 }
 
-// ReverseUpvote takes back what one voter's upvote earned. A repeat takes nothing.
+// ReverseUpvote reverses what one voter's upvote earned. A repeat does nothing.
 func ReverseUpvote(ctx context.Context, tx *database.Tx, sourceType SourceType, sourceID, voterID uuid.UUID) error {
 	return reverseEntries(ctx, tx, `source_type = $2 AND source_id = $3 AND actor_id = $4 AND reason = $5`,
 		sourceType, sourceID, voterID, ReasonUpvote)

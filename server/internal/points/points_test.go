@@ -51,7 +51,7 @@ func TestRankFollowsPointsUpAndDown(t *testing.T) {
 	assert.Equal(t, 1, user.GetAccount().RankTier)
 }
 
-func TestRepeatedReversalTakesNothing(t *testing.T) {
+func TestRepeatedReversalChangesNothing(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	user := server.CreateUser()

@@ -29,7 +29,7 @@ type audioWorker struct {
 	live   *Live
 	roomID uuid.UUID
 
-	// Other goroutines hand work over through these.
+	// Other goroutines send work through these.
 	offers  chan offer
 	changes wakeUp
 
@@ -110,7 +110,7 @@ func (w *audioWorker) createAnswer(ctx context.Context, received offer) (sdp str
 	}
 	sdp, err = addConnection(received.SessionID, received.Sdp)
 	if errors.Is(err, sfu.ErrNotPermitted) {
-		// An offer can overtake the wake-up of the command that permits it.
+		// An offer can arrive before the wake-up of the command that permits it.
 		if err := w.loadPermits(ctx); err != nil {
 			return "", err
 		}

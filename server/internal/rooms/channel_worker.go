@@ -26,7 +26,7 @@ type channelWorker struct {
 	db          *database.DB
 	subscribers *subscribers
 
-	// Other goroutines hand work over through these.
+	// Other goroutines send work through these.
 	changes            wakeUp
 	speakerChanges     wakeUp
 	reportedSpeakerIDs atomic.Pointer[[]uuid.UUID]

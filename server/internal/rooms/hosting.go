@@ -49,7 +49,7 @@ func (s *Service) ClearMute(ctx context.Context, session httpserver.Session, roo
 	})
 }
 
-// RemoveParticipant takes a participant out of the room for good.
+// RemoveParticipant removes a participant from the room permanently.
 func (s *Service) RemoveParticipant(ctx context.Context, session httpserver.Session, roomID, targetID uuid.UUID) error {
 	return s.updateTarget(ctx, session, roomID, targetID, actionRemove, func(_ *lockedRoom, target *participant) error {
 		target.leaveRoom(api.RoomLeaveReasonRemoved)

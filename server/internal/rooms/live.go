@@ -142,7 +142,7 @@ func subscribeToPayload[Payload any](bus *pubsub.Bus, subject string, handle fun
 	})
 }
 
-// runStep runs one step of a worker with a timeout. It logs a failure, which the next poll makes up for.
+// runStep runs one step of a worker with a timeout. It logs a failure, and the next poll retries.
 func runStep(ctx context.Context, description string, roomID uuid.UUID, step func(context.Context) error) {
 	stepCtx, cancel := context.WithTimeout(ctx, stepTimeout)
 	defer cancel()
