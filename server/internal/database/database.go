@@ -12,9 +12,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgerrcode"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jonboulle/clockwork"
 
@@ -54,14 +52,7 @@ func Open(ctx context.Context, databaseURL string, clock clockwork.Clock, bus *p
 		config.MaxConns = defaultPoolSize
 	}
 	maps.Copy(config.ConnConfig.RuntimeParams, sessionSettings)
-	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
-		connection.TypeMap().RegisterType(&pgtype.Type{
-			Name:  "timestamptz",
-			OID:   pgtype.TimestamptzOID,
-			Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-		})
-		return nil
-	}
+	config.AfterConnect = registerCodecs
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {

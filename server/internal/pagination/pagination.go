@@ -81,9 +81,8 @@ func queryPage[T any](ctx context.Context, q database.Querier, request Request, 
 	if err != nil {
 		return Page[T]{}, err
 	}
-	var positions []position
-	items, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (T, error) {
-		sorted := &sortedRow{CollectableRow: row}
+	sorted, positions := &sortedRow{CollectableRow: rows}, make([]position, 0, limit+1)
+	items, err := pgx.AppendRows(make([]T, 0, limit+1), rows, func(pgx.CollectableRow) (T, error) {
 		item, err := pgx.RowToStructByNameLax[T](sorted)
 		positions = append(positions, sorted.position)
 		return item, err
