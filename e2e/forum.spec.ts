@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
+import { getButton } from './support/buttons';
 import { expect, openLink, openTab, test } from './support/fixtures';
 import { createReply, createTopic, findTopicRoute, openCategory } from './support/forum';
 import { restartOffline } from './support/restartOffline';
 import { pickPhotos } from './support/social';
 import { type ApiUser, createUser } from './support/users';
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const getReply = (page: Page, text: string) =>
   page.getByRole('article').filter({ has: page.getByText(text, { exact: true }) });
 

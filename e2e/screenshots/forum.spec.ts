@@ -1,14 +1,12 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { serverUrl } from '../support/addresses';
+import { getButton } from '../support/buttons';
 import { captureScreen } from '../support/captureScreen';
 import { expect, openLink, openTab, test } from '../support/fixtures';
 import { createReply, createTopic, findTopicRoute, openCategory } from '../support/forum';
 import { uploadPhoto } from '../support/social';
 import { createUser, getDemoUser } from '../support/users';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -41,5 +41,7 @@ export const roomsFeature: Feature<RoomsParamList> = {
       useRoomListStore.setState(useRoomListStore.getInitialState());
       void cancelAllReminders();
     }),
+    // Removing the app from Android's Recents unmounts it, while the room's service keeps running.
+    () => stopRoomSession(),
   ],
 };

@@ -41,11 +41,7 @@ export function WriteStatus({ write, onEdit, align = 'start' }: WriteStatusProps
         <View className="pt-0.5">
           <Icon name={icon} size={14} color={color} />
         </View>
-        <Text
-          variant="meta"
-          color={color}
-          className={clsx('shrink', align === 'end' && 'text-right')}
-        >
+        <Text variant="meta" color={color} className="shrink">
           {status === 'pending' ? pendingText : t(status, { reason })}
         </Text>
       </View>

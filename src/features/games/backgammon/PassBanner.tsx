@@ -1,15 +1,15 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { shadows } from '../../../shared/theme/tokens';
 
 /** Sits above the dice, which it leaves visible. */
 export function PassBanner({ isOwn, opponentName }: { isOwn: boolean; opponentName: string }) {
   const { t } = useTranslation('games');
   const message = t('backgammon.pass');
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View className="pointer-events-none absolute inset-x-0 bottom-1/2 mb-8 items-center">

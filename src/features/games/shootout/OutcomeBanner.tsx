@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { getPlatform } from '../../../platform/platform';
 import { Gradient } from '../../../shared/components/Gradient';
 import { Text } from '../../../shared/components/Text';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { colors, gradients } from '../../../shared/theme/tokens';
 import type { Kick } from './useKickReplay';
 
@@ -16,8 +17,8 @@ export function OutcomeBanner({ kick }: { kick: Kick }) {
   const message = t(`shootout.outcomes.${kick.outcome}`);
   const isFavorable = (kick.outcome === 'goal') === kick.isViewerShooter;
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     getPlatform().haptics.playEffect(isFavorable ? 'success' : 'error');
   }, [message, isFavorable]);
 

@@ -30,6 +30,13 @@ it('does not take the room back from a newer device', async () => {
   expect(server.getRequests('PUT /rooms/{roomId}/me')).toHaveLength(1);
 });
 
+it('ends the audio when the app unmounts', async () => {
+  const { platform } = await openRoom(await createRoomEnvironment());
+  expect(platform.audio.isSessionActive()).toBe(true);
+  screen.unmount();
+  expect(platform.audio.isSessionActive()).toBe(false);
+});
+
 it('returns to the room list when reconnecting times out', async () => {
   const { room, socket } = await openRoom(await createRoomEnvironment());
   await socket.emitMessage({ type: 'room.left', roomId: room.id, reason: 'timedOut' });

@@ -1,18 +1,12 @@
 import clsx from 'clsx';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 /** An error beside the field or action that caused it. Renders nothing without `message`. */
 export function ErrorText({ message, className }: { message?: string; className?: string }) {
-  // iOS has no live regions.
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) {
     return null;
   }

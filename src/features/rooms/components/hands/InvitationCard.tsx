@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../../../shared/components/Button';
 import { IconButton } from '../../../../shared/components/IconButton';
 import { Text } from '../../../../shared/components/Text';
+import { useAnnouncement } from '../../../../shared/hooks/useAnnouncement';
 import { useCommand } from '../../hooks/useCommand';
 import { acceptInvitation, declineInvitation } from '../../services/participation';
 import { selectOwnParticipant, useRoomStore } from '../../store/roomStore';
@@ -12,6 +13,8 @@ export function InvitationCard({ roomId }: { roomId: string }) {
   const invitedRole = useRoomStore((state) => selectOwnParticipant(state)?.invitedRole);
   const acceptance = useCommand(() => acceptInvitation(roomId));
   const refusal = useCommand(() => declineInvitation(roomId));
+  const title = invitedRole ? t('invitation.title', { context: invitedRole }) : undefined;
+  useAnnouncement(title);
   if (!invitedRole) {
     return null;
   }
@@ -22,7 +25,7 @@ export function InvitationCard({ roomId }: { roomId: string }) {
       className="mb-1 flex-row items-center gap-2 rounded-bubble bg-highlightBackground py-3 pl-4 pr-3"
     >
       <View className="flex-1">
-        <Text variant="label">{t('invitation.title', { context: invitedRole })}</Text>
+        <Text variant="label">{title}</Text>
         <Text variant="meta" color="textSecondary">
           {t('invitation.message')}
         </Text>
