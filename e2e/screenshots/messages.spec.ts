@@ -67,8 +67,8 @@ test('a first conversation', async ({ member: { page } }) => {
   await expect(page.getByText('Nobody found')).toBeVisible();
   await captureScreen(page, 'messages-new-no-results');
 
-  await searchField.fill('ma');
-  const result = page.getByRole('button', { name: /^Maximilian/ });
+  await searchField.fill('max');
+  const result = page.getByRole('button', { name: /@max_featherstonhaugh/ });
   await expect(result).toBeVisible();
   await captureScreen(page, 'messages-new-results');
 

@@ -5,7 +5,7 @@ export const commonStrings = {
   live: 'Live',
   loading: 'Loading',
   rankTier: 'Rank {{tier}}',
-  labelWithCount: '{{label}}, {{count}} new',
+  labelWithCount: '{{label}}, {{countText}} new',
   characterCount: '{{length}} / {{maxLength}}',
   actions: {
     back: 'Back',

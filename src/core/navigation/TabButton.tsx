@@ -5,6 +5,7 @@ import { Glow } from '../../shared/components/Glow';
 import { Icon } from '../../shared/components/Icon';
 import { PressableScale } from '../../shared/components/PressableScale';
 import { Text } from '../../shared/components/Text';
+import { formatBadgeCount } from '../../shared/format/numbers';
 import type { TabName } from '../../shared/navigation/types';
 
 const tabIcons = {
@@ -31,7 +32,11 @@ export function TabButton({ name, isFocused, badgeCount, onPress }: TabButtonPro
     <PressableScale
       role="tab"
       aria-selected={isFocused}
-      aria-label={badgeCount > 0 ? t('labelWithCount', { label, count: badgeCount }) : label}
+      aria-label={
+        badgeCount > 0
+          ? t('labelWithCount', { label, countText: formatBadgeCount(badgeCount) })
+          : label
+      }
       onPress={onPress}
       className="flex-1 items-center justify-center gap-1"
     >

@@ -2,7 +2,7 @@ export const notificationsStrings = {
   title: 'Notifications',
   markAllRead: 'Mark all as read',
   unread: 'Unread',
-  unreadCount: '{{count}} unread',
+  unreadCount: '{{countText}} unread',
   groupedTitle: '{{title}} ({{count}})',
   empty: {
     title: 'You’re all caught up',

@@ -1,8 +1,7 @@
 import clsx from 'clsx';
 import { View } from 'react-native';
+import { formatBadgeCount } from '../format/numbers';
 import { Text } from './Text';
-
-const maxDisplayedCount = 99;
 
 /** An unread count; nothing for 0. The parent control includes the count in its label. */
 export function CountBadge({ count, className }: { count: number; className?: string }) {
@@ -18,7 +17,7 @@ export function CountBadge({ count, className }: { count: number; className?: st
       )}
     >
       <Text variant="captionStrong" color="textOnPrimary" maxFontSizeMultiplier={1.2}>
-        {count > maxDisplayedCount ? `${maxDisplayedCount}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
+import { formatBadgeCount } from '../format/numbers';
 import { type ColorName, gradients } from '../theme/tokens';
 import { CountBadge } from './CountBadge';
 import { Gradient } from './Gradient';
@@ -33,7 +34,11 @@ export function IconButton({
   const { t } = useTranslation();
   return (
     <PressableScale
-      aria-label={badgeCount > 0 ? t('labelWithCount', { label, count: badgeCount }) : label}
+      aria-label={
+        badgeCount > 0
+          ? t('labelWithCount', { label, countText: formatBadgeCount(badgeCount) })
+          : label
+      }
       disabled={isDisabled}
       onPress={onPress}
       className={clsx(

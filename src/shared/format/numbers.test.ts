@@ -1,4 +1,4 @@
-import { formatCompactCount } from './numbers';
+import { formatBadgeCount, formatCompactCount } from './numbers';
 
 it.each([
   [999, '999'],
@@ -9,4 +9,11 @@ it.each([
   [2_500_000, '2.5M'],
 ])('formats %d as %s', (count, expected) => {
   expect(formatCompactCount(count)).toBe(expected);
+});
+
+it.each([
+  [99, '99'],
+  [100, '99+'],
+])('formats the badge count %i as %s', (count, expected) => {
+  expect(formatBadgeCount(count)).toBe(expected);
 });

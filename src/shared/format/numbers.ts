@@ -1,3 +1,4 @@
+const maxBadgeCount = 99;
 const compactUnits = [
   { size: 1_000_000, suffix: 'M' },
   { size: 1_000, suffix: 'k' },
@@ -16,4 +17,9 @@ export function formatCompactCount(count: number): string {
   }
   const tenths = Math.floor((count * 10) / unit.size);
   return `${tenths < 100 ? tenths / 10 : Math.floor(tenths / 10)}${unit.suffix}`;
+}
+
+/** Formats 100 and more as "99+". The server stops counting unread items at 100. */
+export function formatBadgeCount(count: number): string {
+  return count > maxBadgeCount ? `${maxBadgeCount}+` : String(count);
 }

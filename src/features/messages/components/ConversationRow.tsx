@@ -44,6 +44,7 @@ export const ConversationRow = memo(function ConversationRow({
           <Text
             variant={isUnread ? 'metaStrong' : 'meta'}
             color={isUnread ? 'primary' : 'textTertiary'}
+            className="shrink-0"
           >
             {time}
           </Text>

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import type { Schema } from '../../../shared/api/schema';
 import { CountBadge } from '../../../shared/components/CountBadge';
 import { Text } from '../../../shared/components/Text';
+import { formatBadgeCount } from '../../../shared/format/numbers';
 import { toLeftToRightSentence } from '../../../shared/format/textDirection';
 import { formatRelativeTime } from '../../../shared/format/time';
 import { openNotification } from '../services/openNotification';
@@ -24,7 +25,8 @@ export const NotificationRow = memo(function NotificationRow({
   const { t } = useTranslation('notifications');
   const { type, actor, title, body, count, createdAt } = notification;
   const time = formatRelativeTime(createdAt, { now, isShort: true });
-  const unreadLabel = count > 1 ? t('unreadCount', { count }) : t('unread');
+  const unreadLabel =
+    count > 1 ? t('unreadCount', { countText: formatBadgeCount(count) }) : t('unread');
 
   return (
     <Pressable

@@ -6,6 +6,7 @@ import { Screen } from '../../../shared/components/layout/Screen';
 import { PagedList } from '../../../shared/components/lists/PagedList';
 import { EmptyState } from '../../../shared/components/states/EmptyState';
 import { UserListSkeleton } from '../../../shared/components/states/Skeleton';
+import { formatBadgeCount } from '../../../shared/format/numbers';
 import { useNow } from '../../../shared/hooks/useNow';
 import type { ScreenProps } from '../../../shared/navigation/types';
 import { AlertPermissionCard } from '../components/AlertPermissionCard';
@@ -24,7 +25,9 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const header = (
     <DetailHeader
       title={t('title')}
-      subtitle={hasUnread ? t('unreadCount', { count: unreadCount }) : undefined}
+      subtitle={
+        hasUnread ? t('unreadCount', { countText: formatBadgeCount(unreadCount) }) : undefined
+      }
       actions={
         <>
           {hasUnread && (
