@@ -120,6 +120,7 @@ test('penalty shoot-out', async ({ players: [maya, leo] }) => {
   const { page } = maya;
   const gameId = await startGame(maya, leo, 'penaltyShootout', { board: buildKicks('GGSGGS') });
   await openLink(page, `/games/${gameId}`);
+  await expect(page.getByText('Kick 4 of 5')).toBeVisible();
   await expect(page.getByText('Pick your spot')).toBeVisible();
   await captureScreen(page, 'games-shootout');
 
